@@ -1,0 +1,5 @@
+import { navigation } from './navigation';
+
+export const en = {
+  navigation,
+} as const;
