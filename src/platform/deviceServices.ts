@@ -16,6 +16,7 @@ import type {
   NetworkService,
   SharingService,
 } from './system';
+import type { NetworkTransport } from './transport';
 
 /** Everything that the app takes from the phone. An entry point creates it. */
 export interface DeviceServices {
@@ -35,6 +36,7 @@ export interface DeviceServices {
   links: LinkService;
   haptics: HapticService;
   network: NetworkService;
+  transport: NetworkTransport;
   lifecycle: LifecycleService;
   /** Null in a build that has no store adapter. */
   billing: BillingService | null;

@@ -17,3 +17,12 @@ export interface PhotoService {
   /** Asks for write-only access if needed. */
   saveToLibrary(uri: string): Promise<'saved' | 'denied'>;
 }
+
+/** Scales `size` down, never up, until its longer edge is at most `maxEdgePx`. */
+export function fitWithinEdge({ width, height }: PixelSize, maxEdgePx: number): PixelSize {
+  const scale = Math.min(1, maxEdgePx / Math.max(width, height));
+  return {
+    width: Math.max(1, Math.round(width * scale)),
+    height: Math.max(1, Math.round(height * scale)),
+  };
+}

@@ -19,6 +19,8 @@ export interface SharingService {
 export interface LinkService {
   openUrl(url: string): Promise<void>;
   openAppSettings(): Promise<void>;
+  /** The system-wide location switch, or the nearest page that the platform lets an app open. */
+  openLocationSettings(): Promise<void>;
   openDirections(destination: Coordinate): Promise<void>;
 }
 

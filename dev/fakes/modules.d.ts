@@ -1,0 +1,12 @@
+declare module 'axios/dist/node/axios.cjs' {
+  export { default } from 'axios';
+}
+
+declare module 'sql.js/dist/sql-wasm-browser.js' {
+  export { default } from 'sql.js';
+}
+
+declare module '*.wasm' {
+  const asset: number;
+  export default asset;
+}
