@@ -1,0 +1,9 @@
+import type { ReactNode } from 'react';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
+
+import { useTheme } from '../../theme/ThemeProvider';
+
+export function Divider({ style }: { style?: StyleProp<ViewStyle> }): ReactNode {
+  const { colors } = useTheme();
+  return <View style={[{ height: 1, backgroundColor: colors.divider }, style]} />;
+}

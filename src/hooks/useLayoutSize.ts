@@ -1,0 +1,19 @@
+import { useCallback, useState } from 'react';
+import type { LayoutChangeEvent } from 'react-native';
+
+export interface LayoutSize {
+  width: number;
+  height: number;
+}
+
+/** Returns a view's size, which is zero until its first layout, and its `onLayout` handler. */
+export function useLayoutSize(): [LayoutSize, (event: LayoutChangeEvent) => void] {
+  const [size, setSize] = useState<LayoutSize>({ width: 0, height: 0 });
+
+  const handleLayout = useCallback((event: LayoutChangeEvent) => {
+    const { width, height } = event.nativeEvent.layout;
+    setSize({ width, height });
+  }, []);
+
+  return [size, handleLayout];
+}

@@ -1,0 +1,55 @@
+import type { Coordinate } from '../analysis/samples';
+
+export interface Point {
+  x: number;
+  y: number;
+}
+
+export interface ProjectionFrame {
+  width: number;
+  height: number;
+  padding: number;
+}
+
+/** Returns a function that maps `coordinates` to the centre of `frame`, north up and undistorted. */
+export function createProjection(
+  coordinates: Coordinate[],
+  { width, height, padding }: ProjectionFrame,
+): (coordinate: Coordinate) => Point {
+  const origin = coordinates[0] ?? { lat: 0, lon: 0 };
+  const lonScale = Math.cos((origin.lat * Math.PI) / 180);
+
+  function convertToPlane({ lat, lon }: Coordinate): Point {
+    // Wrapping the difference keeps a route that crosses the antimeridian in one piece.
+    const lonOffset = ((lon - origin.lon + 540) % 360) - 180;
+    return { x: lonOffset * lonScale, y: origin.lat - lat };
+  }
+
+  const min = { x: 0, y: 0 };
+  const max = { x: 0, y: 0 };
+  for (const { x, y } of coordinates.map(convertToPlane)) {
+    min.x = Math.min(min.x, x);
+    min.y = Math.min(min.y, y);
+    max.x = Math.max(max.x, x);
+    max.y = Math.max(max.y, y);
+  }
+
+  const scale = Math.min(
+    Math.max(0, width - 2 * padding) / Math.max(max.x - min.x, Number.EPSILON),
+    Math.max(0, height - 2 * padding) / Math.max(max.y - min.y, Number.EPSILON),
+  );
+
+  return (coordinate) => {
+    const { x, y } = convertToPlane(coordinate);
+    return {
+      x: width / 2 + (x - (min.x + max.x) / 2) * scale,
+      y: height / 2 + (y - (min.y + max.y) / 2) * scale,
+    };
+  };
+}
+
+export function createSvgPath(points: Point[]): string {
+  return points
+    .map(({ x, y }, index) => `${index === 0 ? 'M' : 'L'}${x.toFixed(1)} ${y.toFixed(1)}`)
+    .join('');
+}
