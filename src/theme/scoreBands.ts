@@ -1,13 +1,8 @@
+import { getScoreBand } from '../analysis/score';
 import type { ColorName } from './colors';
 
-export interface ScoreBand {
-  name: 'silky' | 'smooth' | 'uneven' | 'rough';
-  color: ColorName;
-}
+const BAND_COLORS = { silky: 'green', smooth: 'blue', uneven: 'amber', rough: 'red' } as const;
 
-export function getScoreBand(score: number): ScoreBand {
-  if (score >= 90) return { name: 'silky', color: 'green' };
-  if (score >= 75) return { name: 'smooth', color: 'blue' };
-  if (score >= 50) return { name: 'uneven', color: 'amber' };
-  return { name: 'rough', color: 'red' };
+export function getScoreColor(score: number): ColorName {
+  return BAND_COLORS[getScoreBand(score)];
 }

@@ -43,7 +43,7 @@ export const common = {
     notMeasured: 'Not measured',
     points: '{{points}} pts',
     onePoint: '{{points}} pt',
-    pointsPerHour: '{{rate}} pts an hour',
+    pointsPerHour: '{{rate}} an hour',
   },
   unscored: { tooShort: 'Too short to score', noSpeedData: 'No speed data' },
   category: { braking: 'Braking', throttle: 'Throttle', cornering: 'Cornering' },
