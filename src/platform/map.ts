@@ -49,3 +49,14 @@ export interface MapProps {
 }
 
 export type MapComponent = ComponentType<MapProps>;
+
+/** About 110 m of latitude. */
+const MIN_VIEWPORT_RADIUS_DEG = 0.001;
+
+/** Adds points north and south of the viewport's middle, so that a map never zooms in fully. */
+export function getCoordinatesToFit({ coordinates }: MapViewport): Coordinate[] {
+  if (coordinates.length === 0) return [];
+  const { lat, lon } = coordinates[Math.floor(coordinates.length / 2)];
+  const marginPoints = [-1, 1].map((sign) => ({ lat: lat + sign * MIN_VIEWPORT_RADIUS_DEG, lon }));
+  return [...coordinates, ...marginPoints];
+}

@@ -3,7 +3,6 @@ export const RECORDING_TABLES = `
 CREATE TABLE recordings (
   id TEXT PRIMARY KEY,
   accountId TEXT NOT NULL UNIQUE REFERENCES accounts (id) ON DELETE CASCADE,
-  state TEXT NOT NULL CHECK (state IN ('recording', 'stopped', 'processing')),
   carId TEXT,
   audience TEXT,
   timeZone TEXT NOT NULL,
@@ -24,10 +23,10 @@ CREATE TABLE recording_fixes (
 ) WITHOUT ROWID;
 
 CREATE TABLE recording_motion_blocks (
+  id INTEGER PRIMARY KEY,
   recordingId TEXT NOT NULL REFERENCES recordings (id) ON DELETE CASCADE,
-  startT INTEGER NOT NULL,
   endT INTEGER NOT NULL,
-  samples BLOB NOT NULL,
-  PRIMARY KEY (recordingId, startT)
+  samples BLOB NOT NULL
 );
+CREATE INDEX recording_motion_blocks_by_recording ON recording_motion_blocks (recordingId);
 `;

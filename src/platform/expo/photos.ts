@@ -1,0 +1,55 @@
+import { File } from 'expo-file-system';
+import { ImageManipulator, SaveFormat, type ImageResult } from 'expo-image-manipulator';
+import { launchImageLibraryAsync } from 'expo-image-picker';
+import { Asset, requestPermissionsAsync } from 'expo-media-library';
+import { PixelRatio, Platform } from 'react-native';
+import { captureRef } from 'react-native-view-shot';
+
+import { fitWithinEdge, type PhotoService } from '../photos';
+import { getFile } from './files';
+
+const JPEG_QUALITY = 0.85;
+
+export const expoPhotos: PhotoService = {
+  async pickPhoto(outputPath, maxEdgePx) {
+    const { assets } = await launchImageLibraryAsync({ mediaTypes: 'images' });
+    if (!assets) return null;
+
+    const { uri, width, height } = await convertToJpeg(assets[0].uri, maxEdgePx);
+    const outputFile = getFile(outputPath);
+    outputFile.parentDirectory.create({ intermediates: true, idempotent: true });
+    await new File(uri).move(outputFile, { overwrite: true });
+    return { width, height };
+  },
+
+  async captureView(view, { width, height }) {
+    // iOS takes the size in points and multiplies it by the screen scale; Android takes pixels.
+    const scale = Platform.OS === 'ios' ? PixelRatio.get() : 1;
+    const location = await captureRef(view, { width: width / scale, height: height / scale });
+    // iOS returns a bare path, and Android a URI.
+    return location.startsWith('/') ? `file://${location}` : location;
+  },
+
+  async saveToLibrary(uri) {
+    const isWriteOnly = true;
+    const { granted } = await requestPermissionsAsync(isWriteOnly);
+    if (!granted) return 'denied';
+    await Asset.create(uri);
+    return 'saved';
+  },
+};
+
+/** The picker can return HEIC with GPS tags; re-encoding keeps only the upright pixels. */
+async function convertToJpeg(uri: string, maxEdgePx: number): Promise<ImageResult> {
+  // The size comes from the decoded image, because the picker can report it as 0.
+  const original = await ImageManipulator.manipulate(uri).renderAsync();
+  const resized = await ImageManipulator.manipulate(original)
+    .resize(fitWithinEdge(original, maxEdgePx))
+    .renderAsync();
+  try {
+    return await resized.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  } finally {
+    original.release();
+    resized.release();
+  }
+}
