@@ -1,0 +1,10 @@
+"""The development API: `gunicorn -c python:legato.gunicorn_config dev.wsgi:app`."""
+
+from flask_cors import CORS
+
+from dev.settings import DevSettings
+from legato.app import create_app
+
+# The browser preview is served from another port. Phones are not subject to CORS.
+app = create_app(DevSettings(), socket_origins="*")
+CORS(app, resources=r"/(v1|health)/.*", expose_headers=["Retry-After"], max_age=3600)

@@ -1,0 +1,16 @@
+"""The Flask extensions, bound to an application by `create_app`."""
+
+from flask_jwt_extended import JWTManager
+from flask_limiter import Limiter
+from flask_limiter.util import get_remote_address
+from flask_migrate import Migrate
+from flask_socketio import SocketIO
+from flask_sqlalchemy import SQLAlchemy
+
+from legato.models.base import Base
+
+db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": False})
+jwt = JWTManager()
+limiter = Limiter(get_remote_address)
+migrate = Migrate()
+socketio = SocketIO()

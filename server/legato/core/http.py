@@ -1,0 +1,36 @@
+"""HTTP behaviour common to the API and the web pages."""
+
+from flask import Response, request
+from flask.json.provider import DefaultJSONProvider
+
+BYTES_PER_MB = 1024 * 1024
+MAX_JSON_BODY_BYTES = 4 * BYTES_PER_MB
+
+DEFAULT_HEADERS = {
+    "Cache-Control": "no-store",
+    "Content-Security-Policy": (
+        "default-src 'none'; style-src 'self'; img-src 'self'; font-src 'self'; "
+        "form-action 'self'; base-uri 'none'; frame-ancestors 'none'"
+    ),
+    "Referrer-Policy": "same-origin",
+    "X-Content-Type-Options": "nosniff",
+}
+
+
+class JsonProvider(DefaultJSONProvider):
+    def loads(self, s: str | bytes, **kwargs: object) -> object:
+        try:
+            return super().loads(s, **kwargs)
+        except RecursionError as error:
+            raise ValueError("JSON nesting is too deep") from error
+
+
+def add_security_headers(response: Response) -> Response:
+    """Add each default header that the view has not set."""
+    present_names = {name for name, _ in response.headers}
+    response.headers.extend(
+        [header for header in DEFAULT_HEADERS.items() if header[0] not in present_names]
+    )
+    if request.is_secure:
+        response.headers["Strict-Transport-Security"] = "max-age=31536000"
+    return response

@@ -1,0 +1,93 @@
+"""Configuration, read from environment variables named like the fields in upper case."""
+
+from pathlib import Path
+from typing import Literal
+
+from flask import current_app
+from pydantic import BaseModel, Field, FilePath, SecretStr, field_validator
+from pydantic_settings import BaseSettings, SettingsConfigDict
+from sqlalchemy import make_url
+
+SETTINGS_CONFIG_KEY = "LEGATO_SETTINGS"
+
+
+class AppleSettings(BaseModel):
+    bundle_id: str
+    app_id: int
+
+
+class GoogleSettings(BaseModel):
+    package_name: str
+    service_account_file: FilePath
+    push_audience: str
+    push_sender_email: str
+
+
+class Settings(BaseSettings):
+    model_config = SettingsConfigDict(
+        env_ignore_empty=True, env_nested_delimiter="__", hide_input_in_errors=True
+    )
+
+    secret_key: SecretStr = Field(min_length=32)
+    media_directory: Path
+    redis_url: str | None = None
+    trusted_proxy_count: int = Field(default=0, ge=0)
+    log_level: Literal["DEBUG", "INFO", "WARNING", "ERROR"] = "INFO"
+
+    database_url: str
+    database_pool_size: int = Field(default=10, ge=1)
+    database_connect_timeout_s: int = Field(default=3, ge=2)
+    database_statement_timeout_s: float = Field(default=10, gt=0)
+
+    access_token_lifetime_s: int = Field(default=15 * 60, gt=0)
+    refresh_token_lifetime_s: int = Field(default=90 * 24 * 3600, gt=0)
+    refresh_grace_period_s: int = Field(default=5 * 60, ge=0)
+
+    smtp_host: str
+    smtp_port: int = 587
+    smtp_security: Literal["starttls", "tls", "none"] = "starttls"
+    smtp_username: str | None = None
+    smtp_password: SecretStr | None = None
+    smtp_timeout_s: float = Field(default=10, gt=0)
+    mail_sender: str
+
+    # Shown on the legal pages.
+    operator_name: str = "Legato"
+    operator_email: str = "support@legato.example"
+
+    # A store is enabled by its variables, such as APPLE__BUNDLE_ID.
+    apple: AppleSettings | None = None
+    google: GoogleSettings | None = None
+    accept_test_purchases: bool = False
+
+    # False only where the pages are served without TLS, as on a developer's machine.
+    admin_cookie_secure: bool = True
+
+    rate_limit_code_per_address: str = "5 per 15 minutes;20 per day"
+    rate_limit_code_per_client: str = "30 per hour"
+    rate_limit_sign_in: str = "60 per hour"
+    rate_limit_refresh: str = "600 per minute"
+    rate_limit_write: str = "10000 per hour"
+    rate_limit_upload: str = "5000 per hour"
+    rate_limit_search: str = "120 per minute"
+    rate_limit_report: str = "30 per hour"
+    rate_limit_receipt: str = "120 per hour"
+    rate_limit_admin_sign_in: str = "10 per 15 minutes"
+
+    @field_validator("database_url")
+    @classmethod
+    def select_psycopg_driver(cls, database_url: str) -> str:
+        url = make_url(database_url)
+        if url.get_backend_name() not in ("postgres", "postgresql"):
+            raise ValueError(f"expected a postgresql:// URL, got the scheme {url.drivername!r}")
+        return url.set(drivername="postgresql+psycopg").render_as_string(hide_password=False)
+
+    @field_validator("media_directory")
+    @classmethod
+    def resolve_media_directory(cls, media_directory: Path) -> Path:
+        return media_directory.resolve()
+
+
+def get_settings() -> Settings:
+    settings: Settings = current_app.config[SETTINGS_CONFIG_KEY]
+    return settings
