@@ -133,6 +133,86 @@ def upgrade() -> None:
         postgresql_where=sa.text("suspended_at IS NOT NULL"),
     )
     op.create_table(
+        "blocks",
+        sa.Column("blocker_id", sa.Uuid(), nullable=False),
+        sa.Column("blocked_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "created_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.CheckConstraint("blocker_id <> blocked_id", name=op.f("ck_blocks_distinct_users")),
+        sa.ForeignKeyConstraint(
+            ["blocked_id"], ["users.id"], name=op.f("fk_blocks_blocked_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["blocker_id"], ["users.id"], name=op.f("fk_blocks_blocker_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("blocker_id", "blocked_id", name=op.f("pk_blocks")),
+    )
+    op.create_index(
+        op.f("ix_blocks_blocked_id_blocker_id"),
+        "blocks",
+        ["blocked_id", "blocker_id"],
+        unique=False,
+    )
+    op.create_table(
+        "follows",
+        sa.Column("follower_id", sa.Uuid(), nullable=False),
+        sa.Column("followee_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "created_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.Column("accepted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint("follower_id <> followee_id", name=op.f("ck_follows_distinct_users")),
+        sa.ForeignKeyConstraint(
+            ["followee_id"], ["users.id"], name=op.f("fk_follows_followee_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["follower_id"], ["users.id"], name=op.f("fk_follows_follower_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("follower_id", "followee_id", name=op.f("pk_follows")),
+    )
+    op.create_index(
+        "ix_follows_followers",
+        "follows",
+        ["followee_id", "created_at", "follower_id"],
+        unique=False,
+        postgresql_include=["accepted_at"],
+    )
+    op.create_index(
+        "ix_follows_following",
+        "follows",
+        ["follower_id", "created_at", "followee_id"],
+        unique=False,
+        postgresql_include=["accepted_at"],
+    )
+    op.create_index(
+        "ix_follows_requests",
+        "follows",
+        ["followee_id", "created_at", "follower_id"],
+        unique=False,
+        postgresql_where=sa.text("accepted_at IS NULL"),
+    )
+    op.create_table(
+        "leaderboard_totals",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("drive_count", sa.Integer(), nullable=False),
+        sa.Column("distance_km", sa.BigInteger(), nullable=False),
+        sa.Column("avg_score", sa.Integer(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_leaderboard_totals_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_leaderboard_totals")),
+    )
+    op.create_table(
         "media",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("owner_id", sa.Uuid(), nullable=False),
@@ -153,6 +233,56 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_media")),
     )
     op.create_index(op.f("ix_media_owner_id"), "media", ["owner_id"], unique=False)
+    op.create_table(
+        "moderation_actions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("moderator_name", sa.Text(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "hide",
+                "restore",
+                "suspend",
+                "reinstate",
+                "dismiss",
+                "addTerm",
+                "removeTerm",
+                name="actionkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "target_type",
+            sa.Enum(
+                "user", "drive", "comment", name="reporttargettype", native_enum=False, length=32
+            ),
+            nullable=True,
+        ),
+        sa.Column("target_id", sa.Uuid(), nullable=True),
+        sa.Column("detail", sa.Text(), nullable=True),
+        sa.Column(
+            "created_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_moderation_actions_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_moderation_actions")),
+    )
+    op.create_index(
+        "ix_moderation_actions_log", "moderation_actions", ["created_at", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_moderation_actions_user_id"), "moderation_actions", ["user_id"], unique=False
+    )
     op.create_table(
         "receipts",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -412,64 +542,37 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_cars_photo_id"), "cars", ["photo_id"], unique=False)
     op.create_table(
-        "moderation_actions",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("moderator_name", sa.Text(), nullable=False),
-        sa.Column(
-            "kind",
-            sa.Enum(
-                "hide",
-                "restore",
-                "suspend",
-                "reinstate",
-                "dismiss",
-                "addTerm",
-                "removeTerm",
-                name="actionkind",
-                native_enum=False,
-                length=32,
-            ),
-            nullable=False,
-        ),
-        sa.Column("user_id", sa.Uuid(), nullable=True),
-        sa.Column("report_id", sa.Uuid(), nullable=True),
-        sa.Column(
-            "target_type",
-            sa.Enum(
-                "user", "drive", "comment", name="reporttargettype", native_enum=False, length=32
-            ),
-            nullable=True,
-        ),
-        sa.Column("target_id", sa.Uuid(), nullable=True),
-        sa.Column("detail", sa.Text(), nullable=True),
-        sa.Column(
-            "created_at",
-            sa.DateTime(timezone=True),
-            server_default=sa.text("now()"),
-            nullable=False,
-        ),
+        "socket_connections",
+        sa.Column("socket_id", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("watched_drive_id", sa.Uuid(), nullable=True),
         sa.ForeignKeyConstraint(
-            ["report_id"],
-            ["reports.id"],
-            name=op.f("fk_moderation_actions_report_id"),
-            ondelete="SET NULL",
+            ["session_id"],
+            ["sessions.id"],
+            name=op.f("fk_socket_connections_session_id"),
+            ondelete="CASCADE",
         ),
         sa.ForeignKeyConstraint(
             ["user_id"],
             ["users.id"],
-            name=op.f("fk_moderation_actions_user_id"),
+            name=op.f("fk_socket_connections_user_id"),
             ondelete="CASCADE",
         ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_moderation_actions")),
+        sa.PrimaryKeyConstraint("socket_id", name=op.f("pk_socket_connections")),
     )
     op.create_index(
-        "ix_moderation_actions_log", "moderation_actions", ["created_at", "id"], unique=False
+        op.f("ix_socket_connections_session_id"), "socket_connections", ["session_id"], unique=False
     )
     op.create_index(
-        op.f("ix_moderation_actions_report_id"), "moderation_actions", ["report_id"], unique=False
+        op.f("ix_socket_connections_user_id"), "socket_connections", ["user_id"], unique=False
     )
     op.create_index(
-        op.f("ix_moderation_actions_user_id"), "moderation_actions", ["user_id"], unique=False
+        op.f("ix_socket_connections_watched_drive_id"),
+        "socket_connections",
+        ["watched_drive_id"],
+        unique=False,
     )
     op.create_table(
         "drives",
@@ -584,6 +687,67 @@ def upgrade() -> None:
         postgresql_where=sa.text("track_id IS NOT NULL AND track_checked_at IS NULL"),
     )
     op.create_table(
+        "comments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("drive_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("drive_owner_id", sa.Uuid(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column(
+            "created_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("hidden_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_comments_author_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["drive_id"], ["drives.id"], name=op.f("fk_comments_drive_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_comments")),
+    )
+    op.create_index(
+        "ix_comments_activity",
+        "comments",
+        ["drive_owner_id", "created_at", "author_id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_comments_author_id"), "comments", ["author_id"], unique=False)
+    op.create_index(
+        op.f("ix_comments_drive_id_created_at_id"),
+        "comments",
+        ["drive_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "likes",
+        sa.Column("drive_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("drive_owner_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "created_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["drive_id"], ["drives.id"], name=op.f("fk_likes_drive_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_likes_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("drive_id", "user_id", name=op.f("pk_likes")),
+    )
+    op.create_index(
+        "ix_likes_activity", "likes", ["drive_owner_id", "created_at", "user_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_likes_user_id_drive_id"), "likes", ["user_id", "drive_id"], unique=False
+    )
+    op.create_table(
         "road_runs",
         sa.Column("road_id", sa.Uuid(), nullable=False),
         sa.Column("drive_id", sa.Uuid(), nullable=False),
@@ -627,8 +791,10 @@ def downgrade() -> None:
     op.drop_constraint(op.f("fk_users_active_car_id"), "users", type_="foreignkey")
     op.drop_constraint(op.f("fk_users_avatar_id"), "users", type_="foreignkey")
     op.drop_table("road_runs")
+    op.drop_table("likes")
+    op.drop_table("comments")
     op.drop_table("drives")
-    op.drop_table("moderation_actions")
+    op.drop_table("socket_connections")
     op.drop_table("cars")
     op.drop_table("tombstones")
     op.drop_table("subscriptions")
@@ -636,7 +802,11 @@ def downgrade() -> None:
     op.drop_table("roads")
     op.drop_table("reports")
     op.drop_table("receipts")
+    op.drop_table("moderation_actions")
     op.drop_table("media")
+    op.drop_table("leaderboard_totals")
+    op.drop_table("follows")
+    op.drop_table("blocks")
     op.drop_table("users")
     op.drop_table("store_notifications")
     op.drop_table("sign_in_challenges")
