@@ -10,6 +10,7 @@ import legato.tasks  # noqa: F401
 from legato.api import health
 from legato.api.error_handlers import register_error_handlers
 from legato.api.openapi import create_api
+from legato.api.sockets import register_socket_handlers
 from legato.core.concurrency import is_gevent_active
 from legato.core.extensions import db, jwt, limiter, migrate, socketio
 from legato.core.flask_config import build_flask_config
@@ -47,6 +48,7 @@ def create_app(settings: Settings | None = None, *, socket_origins: str | None =
         transports=["websocket"],
         cors_allowed_origins=socket_origins,
     )
+    register_socket_handlers(app)
 
     # Outermost, so that the socket's origin check sees the forwarded scheme and host.
     if proxy_count := settings.trusted_proxy_count:

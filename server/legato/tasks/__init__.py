@@ -1,1 +1,6 @@
 """Importing a module registers its tasks with Celery."""
+
+import legato.tasks.drives
+import legato.tasks.pruning
+import legato.tasks.sign_in
+import legato.tasks.social
