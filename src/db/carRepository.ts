@@ -1,13 +1,8 @@
 import type { Car, CarFields, CarStatistics, StoredCar } from '../models/car';
 import type { DeviceServices } from '../platform/deviceServices';
 import type { Database, SqlReader } from './database';
-import { deleteEntity, editEntity, selectEntityRow, writeEntityColumns } from './entities';
-import {
-  attachUploadStates,
-  deleteMutations,
-  type EntityKey,
-  recordMutation,
-} from './pendingMutations';
+import { deleteEntity, editEntity, writeEntityColumns } from './entities';
+import { attachUploadStates, type EntityKey, recordMutation } from './pendingMutations';
 import { CAR_COLUMNS } from './rows';
 import { hasRow, insertRows, selectFirstRow } from './statements';
 
@@ -27,7 +22,9 @@ export interface CarRepository {
   setPhotoUrl(id: string, photoPath: string, photoUrl: string): Promise<void>;
 }
 
-const STORED_COLUMNS = [...CAR_COLUMNS, 'photoPath'].map((column) => `cars.${column}`).join(', ');
+const STORED_COLUMNS = [...CAR_COLUMNS, 'photoPath', 'uploadedPhotoUrl']
+  .map((column) => `cars.${column}`)
+  .join(', ');
 
 export function selectCar(
   reader: SqlReader,
@@ -94,19 +91,17 @@ export function createCarRepository(
 
     setPhotoPath: (id, photoPath) =>
       database.runTransaction(async (transaction) => {
-        await writeEntityColumns(transaction, getKey(id), { photoPath });
-        if (photoPath === null) {
-          await writeEntityColumns(transaction, getKey(id), { photoThumbnailUrl: null });
-          await editEntity(transaction, getKey(id), { photoUrl: null });
-        } else {
-          await deleteMutations(transaction, { entityId: id, subject: 'photoUrl' });
-        }
+        await writeEntityColumns(transaction, getKey(id), { photoPath, uploadedPhotoUrl: null });
+        if (photoPath !== null) return;
+        await writeEntityColumns(transaction, getKey(id), { photoThumbnailUrl: null });
+        await editEntity(transaction, getKey(id), { photoUrl: null });
       }),
 
     setPhotoUrl: (id, photoPath, photoUrl) =>
       database.runTransaction(async (transaction) => {
-        const row = await selectEntityRow(transaction, getKey(id));
-        if (row?.photoPath === photoPath) await editEntity(transaction, getKey(id), { photoUrl });
+        if ((await selectCar(transaction, accountId, id))?.photoPath !== photoPath) return;
+        await writeEntityColumns(transaction, getKey(id), { uploadedPhotoUrl: photoUrl });
+        await editEntity(transaction, getKey(id), { photoUrl });
       }),
   };
 }

@@ -59,8 +59,14 @@ export async function editEntity(
 async function removeReferences(transaction: Transaction, key: EntityKey): Promise<void> {
   const { accountId, entityType, entityId } = key;
   if (entityType === 'car') {
+    // A refusal of this car no longer applies to the null that replaces it.
+    await transaction.executeStatement(
+      `UPDATE pending_mutations SET errorCode = NULL
+       WHERE subject = 'carId' AND entityId IN (SELECT id FROM drives WHERE carId = ?)`,
+      [entityId],
+    );
     await updateRows(transaction, 'drives', { carId: null }, { carId: entityId });
-    transaction.markChanged('drives');
+    transaction.markChanged('drives', 'localEdits');
   } else if (entityType === 'drive') {
     await deleteRows(transaction, 'road_runs', { driveId: entityId });
     await deleteMutations(transaction, { operation: 'addRuns', subject: entityId });

@@ -1,6 +1,6 @@
 import type { UploadState } from '../models/upload';
 import type { SqlReader, Transaction } from './database';
-import { deleteRows, insertRows, selectFirstRow } from './statements';
+import { deleteRows, hasRow, insertRows, selectFirstRow } from './statements';
 
 export type EntityType = 'car' | 'drive' | 'road';
 
@@ -94,4 +94,9 @@ export async function attachUploadStates<Entity extends { id: string }>(
     ...entity,
     upload: getUploadState(mutationsById.get(entity.id) ?? []),
   }));
+}
+
+/** Whether the server has yet to acknowledge the entity's creation. */
+export function hasPendingCreation(reader: SqlReader, entityId: string): Promise<boolean> {
+  return hasRow(reader, 'pending_mutations', { entityId, operation: 'create' });
 }

@@ -123,6 +123,19 @@ export function toCarRow(car: CarRecord): ColumnValues {
   };
 }
 
+/** The columns that can change after a drive is created. */
+export function toDriveChanges(drive: DriveRecord): ColumnValues {
+  return pickFields(drive, [
+    'carId',
+    'title',
+    'audience',
+    'showRouteEnds',
+    'trackUrl',
+    'isHiddenByModerator',
+    'revision',
+  ]);
+}
+
 export function toRoadRow(road: RoadRecord): ColumnValues {
   return { ...pickFields(road, ROAD_COLUMNS), createdAt: normalizeTimestamp(road.createdAt) };
 }

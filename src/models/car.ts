@@ -28,6 +28,8 @@ export interface CarStatistics extends Pick<DriveTotals, 'driveCount' | 'distanc
 export interface StoredCar extends CarRecord {
   /** The FileStorage path of a photo that was picked on this phone. It precedes `photoUrl`. */
   photoPath: string | null;
+  /** The URL that `photoPath` was uploaded as; null while its upload is pending. */
+  uploadedPhotoUrl: string | null;
 }
 
 export interface Car extends StoredCar {

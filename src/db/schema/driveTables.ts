@@ -14,6 +14,7 @@ CREATE TABLE cars (
   photoUrl TEXT,
   photoThumbnailUrl TEXT,
   photoPath TEXT,
+  uploadedPhotoUrl TEXT,
   archivedAt TEXT,
   createdAt TEXT NOT NULL,
   revision INTEGER NOT NULL

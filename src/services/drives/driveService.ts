@@ -1,0 +1,56 @@
+import { encodeTrackFile } from '../../analysis/track/trackFile';
+import type { DriveAnalysis } from '../../analysis/types';
+import { createDriveRepository, type DriveRepository } from '../../db/driveRepository';
+import type { DriveFields, DriveOrigin } from '../../models/drive';
+import type { Unsubscribe } from '../../platform/subscription';
+import type { AccountScope } from '../account/accountScope';
+import { createYieldControl } from '../createYieldControl';
+
+export interface NewDrive
+  extends
+    Pick<DriveFields, 'carId' | 'audience'>,
+    Partial<Pick<DriveFields, 'title' | 'showRouteEnds'>>,
+    Pick<DriveOrigin, 'timeZone' | 'source'>,
+    Partial<Pick<DriveOrigin, 'importHash'>> {
+  id: string;
+  analysis: DriveAnalysis;
+}
+
+export interface DriveService extends DriveRepository {
+  /** Stores the drive, its moments and its track in one transaction. Idempotent on `id`. */
+  saveDrive(drive: NewDrive): Promise<void>;
+  /** The listener receives the ids of drives that were saved, imported or pulled. */
+  subscribeToNewDrives(listener: (driveIds: readonly string[]) => void): Unsubscribe;
+}
+
+export function createDriveService({ database, accountId, device }: AccountScope): DriveService {
+  const repository = createDriveRepository(database, accountId);
+
+  return {
+    ...repository,
+
+    async saveDrive({ analysis, title, showRouteEnds, importHash, ...fields }) {
+      const trackFile = await encodeTrackFile(analysis.track, createYieldControl());
+      const drive = {
+        ...analysis.summary,
+        ...fields,
+        title: title ?? null,
+        showRouteEnds: showRouteEnds ?? false,
+        importHash: importHash ?? null,
+        trackUrl: null,
+        isHiddenByModerator: false,
+        revision: 0,
+      };
+      const moments = analysis.moments.map((moment) => ({
+        ...moment,
+        id: device.crypto.createUuid(),
+      }));
+      await repository.insertDrive(drive, moments, trackFile);
+    },
+
+    subscribeToNewDrives: (listener) =>
+      database.subscribe(({ newDriveIds }) => {
+        if (newDriveIds.length > 0) listener(newDriveIds);
+      }),
+  };
+}
