@@ -90,11 +90,17 @@ export interface AccelerationSegment {
   accY: Float64Array;
 }
 
-export interface Track {
+/** The GPS part of a track. */
+export interface GpsTrack {
   fixes: TrackFixes;
   /** Ascending indices of the fixes that follow a GPS gap. */
   gapIndices: number[];
-  /** In time order. No segment covers a time without GPS coverage. */
+  /** False when every speed is derived from positions, as in most GPX files. */
+  hasReportedSpeed: boolean;
+}
+
+export interface Track extends GpsTrack {
+  /** In time order. No segment covers a GPS gap. */
   acceleration: AccelerationSegment[];
 }
 
@@ -110,6 +116,12 @@ export interface DriveAnalysis {
  * other work. A rejection aborts the computation.
  */
 export type YieldControl = () => Promise<void>;
+
+/** `end` is exclusive. */
+export interface IndexRange {
+  start: number;
+  end: number;
+}
 
 export interface Bounds {
   minLat: number;

@@ -1,0 +1,33 @@
+import type { CleanedGpsTrack } from '../fixes/buildGpsTrack';
+import { countBelow } from '../signal/interpolation';
+import { computeMovingTimesS, sumTimesS } from '../statistics/movingTime';
+import type { AccelerationSegment, Track } from '../types';
+import { roundTo } from '../units';
+
+/** The share of the moving time with a reported speed and GPS coverage. */
+export function computeSpeedCoverage(track: CleanedGpsTrack): number {
+  const timesS = computeMovingTimesS(track);
+  return sumTimesS(timesS, track.isStepMeasured) / sumTimesS(timesS) || 0;
+}
+
+export function getSegmentEndT({ startT, intervalMs, accX }: AccelerationSegment): number {
+  return startT + intervalMs * accX.length;
+}
+
+/**
+ * The share of the moving time from `startT` to `endT` that was measured by the motion sensors.
+ * GPS gaps are left out, because nothing in them is scored.
+ */
+export function computeMotionCoverage(track: Track, startT = -Infinity, endT = Infinity): number {
+  const { t } = track.fixes;
+  const timesS = computeMovingTimesS(track);
+  track.gapIndices.forEach((index) => (timesS[index] = 0));
+  timesS.fill(0, 0, countBelow(t, startT)).fill(0, countBelow(t, endT) + 1);
+  const isFromMotion = new Uint8Array(t.length);
+  for (const segment of track.acceleration) {
+    if (segment.source !== 'motion') continue;
+    isFromMotion.fill(1, countBelow(t, segment.startT), countBelow(t, getSegmentEndT(segment)));
+  }
+  const motionTimeS = sumTimesS(timesS, (index) => isFromMotion[index] === 1);
+  return roundTo(motionTimeS / sumTimesS(timesS) || 0, 3);
+}

@@ -1,0 +1,27 @@
+import { buildGpsTrack } from './fixes/buildGpsTrack';
+import { buildThumbnailRoute } from './route/buildRoutes';
+import type { Recording } from './samples';
+import { continueImmediately } from './scheduling';
+import { computeDriveLength, isTooShortToScore } from './statistics/computeStatistics';
+import type { DriveSummary, YieldControl } from './types';
+
+export interface DrivePreview extends Pick<
+  DriveSummary,
+  'distanceM' | 'movingTimeS' | 'thumbnailPolyline'
+> {
+  isTooShort: boolean;
+}
+
+/** The values of the final summary that need no motion samples, for the save sheet. */
+export async function previewDrive(
+  recording: Omit<Recording, 'motion'>,
+  yieldControl: YieldControl = continueImmediately,
+): Promise<DrivePreview> {
+  const track = await buildGpsTrack(recording, yieldControl);
+  const length = computeDriveLength(track);
+  return {
+    ...length,
+    thumbnailPolyline: await buildThumbnailRoute(track, yieldControl),
+    isTooShort: isTooShortToScore(length),
+  };
+}
