@@ -16,3 +16,6 @@ class DevSettings(Settings):
     smtp_port: int = 5125
     smtp_security: Literal["starttls", "tls", "none"] = "none"
     mail_sender: str = "Legato <no-reply@legato.example>"
+    operator_name: str = "Legato Development"
+    operator_email: str = "support@legato.example"
+    admin_cookie_secure: bool = False

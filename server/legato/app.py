@@ -7,7 +7,9 @@ from flask_mail import Mail
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 import legato.tasks  # noqa: F401
-from legato.api import health
+from legato import web
+from legato.admin import register_admin
+from legato.api import health, store_webhooks
 from legato.api.error_handlers import register_error_handlers
 from legato.api.openapi import create_api
 from legato.api.sockets import register_socket_handlers
@@ -18,11 +20,21 @@ from legato.core.http import JsonProvider, add_security_headers
 from legato.core.logs import configure_logging, register_request_logging
 from legato.core.settings import Settings
 from legato.core.task_queue import configure_task_queue
+from legato.services.billing.registry import (
+    ReceiptVerifiers,
+    create_store_verifiers,
+    register_verifiers,
+)
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent / "migrations"
 
 
-def create_app(settings: Settings | None = None, *, socket_origins: str | None = None) -> Flask:
+def create_app(
+    settings: Settings | None = None,
+    *,
+    socket_origins: str | None = None,
+    receipt_verifiers: ReceiptVerifiers | None = None,
+) -> Flask:
     """`settings` defaults to the environment, and `socket_origins` to the server's own origin."""
     settings = settings or Settings()
     configure_logging(settings.log_level)
@@ -34,6 +46,10 @@ def create_app(settings: Settings | None = None, *, socket_origins: str | None =
     register_error_handlers(app)
     app.after_request(add_security_headers)
     app.register_blueprint(health.blueprint)
+    app.register_blueprint(store_webhooks.blueprint)
+    app.register_blueprint(web.blueprint)
+    register_admin(app, settings)
+    register_verifiers(app, receipt_verifiers or create_store_verifiers(settings))
 
     db.init_app(app)
     migrate.init_app(app, db, directory=str(MIGRATIONS_DIRECTORY))

@@ -11,6 +11,7 @@ from flask.testing import FlaskClient
 from hypothesis import settings as hypothesis_settings
 from sqlalchemy import text
 
+from dev.fake_verifier import create_fake_verifiers
 from dev.settings import DevSettings
 from legato.app import create_app
 from legato.core.extensions import db, limiter
@@ -42,7 +43,7 @@ def app(smtp_server: FakeSmtpServer) -> Iterator[Flask]:
             smtp_security="none",
             log_level="WARNING",
         )
-        app = create_app(settings)
+        app = create_app(settings, receipt_verifiers=create_fake_verifiers())
         app.test_client_class = IsolatedClient
         celery_app.conf.task_always_eager = True
         with app.app_context():

@@ -52,8 +52,8 @@ class Settings(BaseSettings):
     mail_sender: str
 
     # Shown on the legal pages.
-    operator_name: str = "Legato"
-    operator_email: str = "support@legato.example"
+    operator_name: str
+    operator_email: str
 
     # A store is enabled by its variables, such as APPLE__BUNDLE_ID.
     apple: AppleSettings | None = None

@@ -1,5 +1,6 @@
 """Importing a module registers its tasks with Celery."""
 
+import legato.tasks.billing
 import legato.tasks.drives
 import legato.tasks.pruning
 import legato.tasks.sign_in

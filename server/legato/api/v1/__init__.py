@@ -2,6 +2,7 @@
 
 from pydantic import BaseModel
 
+import legato.api.v1.account
 import legato.api.v1.activity
 import legato.api.v1.auth
 import legato.api.v1.blocks
@@ -12,7 +13,9 @@ import legato.api.v1.leaderboards
 import legato.api.v1.me
 import legato.api.v1.media
 import legato.api.v1.posts
+import legato.api.v1.reports
 import legato.api.v1.roads
+import legato.api.v1.subscription
 import legato.api.v1.sync
 import legato.api.v1.users
 from legato.api.routing import blueprint

@@ -4,7 +4,7 @@ from legato.schemas.base import IdPath
 from legato.schemas.subscription import ReceiptSubmission, ReceiptVerification
 from legato.services.billing import receipts
 
-router = Router("Subscription")
+router = Router("subscription")
 
 
 @router.post("/subscription/receipts", status=202)
