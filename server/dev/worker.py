@@ -1,6 +1,6 @@
-"""The development worker and scheduler: `celery -A dev.worker worker --beat`."""
+"""The development worker and scheduler: `celery -A dev.worker worker` and `... beat`."""
 
-from dev.wsgi import app
+import dev.wsgi  # noqa: F401
 from legato.core.task_queue import celery_app
 
-__all__ = ["app", "celery_app"]
+__all__ = ["celery_app"]

@@ -1,6 +1,8 @@
-"""Prints the OpenAPI document: `python -m legato.api.openapi`. It needs no settings."""
+"""Writes the OpenAPI document without needing settings: `python -m legato.api.openapi FILE`."""
 
 import json
+import sys
+from pathlib import Path
 
 from flask_openapi3.models import Info
 from flask_openapi3.openapi import OpenAPI
@@ -35,6 +37,9 @@ def build_openapi_document() -> dict[str, object]:
     for schema in schemas.values():
         # flask-openapi3 lists these as components and also leaves a copy inside each schema.
         schema.pop("$defs", None)
+        # Pydantic's titles repeat the field names, and would become comments in the app's types.
+        for field in schema.get("properties", {}).values():
+            field.pop("title", None)
     document["components"]["schemas"] = dict(sorted(schemas.items()))
     return dict(document)
 
@@ -48,4 +53,4 @@ def describe_schemas(schemas: list[type[BaseModel]]) -> dict[str, object]:
 
 
 if __name__ == "__main__":
-    print(json.dumps(build_openapi_document(), indent=2))
+    Path(sys.argv[1]).write_text(json.dumps(build_openapi_document(), indent=2) + "\n")

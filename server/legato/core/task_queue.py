@@ -15,6 +15,8 @@ from legato.core.transactions import commit_transaction, run_after_commit
 BROKER_TIMEOUT_S = 2
 TASK_TIME_LIMIT_S = 10 * 60
 MAX_RETRY_COUNT = 8
+# Work that is still undone after this long is assumed to have lost its message.
+REENQUEUE_DELAY = timedelta(seconds=30)
 
 P = ParamSpec("P")
 
