@@ -3,20 +3,20 @@ import type { Schemas } from './types';
 
 export function putCar(
   api: ApiClient,
-  carId: string,
+  id: string,
   body: Schemas['CarCreate'],
 ): Promise<Schemas['Car']> {
-  return api.put('/v1/cars/{carId}', { path: { carId }, body });
+  return api.put('/v1/cars/{id}', { path: { id }, body });
 }
 
 export function patchCar(
   api: ApiClient,
-  carId: string,
+  id: string,
   body: Schemas['CarUpdate'],
 ): Promise<Schemas['Car']> {
-  return api.patch('/v1/cars/{carId}', { path: { carId }, body });
+  return api.patch('/v1/cars/{id}', { path: { id }, body });
 }
 
-export function deleteCar(api: ApiClient, carId: string): Promise<void> {
-  return api.delete('/v1/cars/{carId}', { path: { carId } });
+export function deleteCar(api: ApiClient, id: string): Promise<void> {
+  return api.delete('/v1/cars/{id}', { path: { id } });
 }

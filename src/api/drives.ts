@@ -7,28 +7,28 @@ const CREATE_TIMEOUT_MS = 60_000;
 
 export function putDrive(
   api: ApiClient,
-  driveId: string,
+  id: string,
   body: Schemas['DriveCreate'],
 ): Promise<Schemas['Drive']> {
-  return api.put('/v1/drives/{driveId}', { path: { driveId }, body, timeoutMs: CREATE_TIMEOUT_MS });
+  return api.put('/v1/drives/{id}', { path: { id }, body, timeoutMs: CREATE_TIMEOUT_MS });
 }
 
 export function patchDrive(
   api: ApiClient,
-  driveId: string,
+  id: string,
   body: Schemas['DriveUpdate'],
 ): Promise<Schemas['Drive']> {
-  return api.patch('/v1/drives/{driveId}', { path: { driveId }, body });
+  return api.patch('/v1/drives/{id}', { path: { id }, body });
 }
 
-export function deleteDrive(api: ApiClient, driveId: string): Promise<void> {
-  return api.delete('/v1/drives/{driveId}', { path: { driveId } });
+export function deleteDrive(api: ApiClient, id: string): Promise<void> {
+  return api.delete('/v1/drives/{id}', { path: { id } });
 }
 
 export function downloadTrack(
   api: ApiClient,
-  driveId: string,
+  id: string,
   signal?: AbortSignal,
 ): Promise<Uint8Array> {
-  return downloadFile(api, `/v1/drives/${driveId}/track`, signal);
+  return downloadFile(api, `/v1/drives/${id}/track`, signal);
 }

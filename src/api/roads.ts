@@ -3,28 +3,28 @@ import type { Schemas } from './types';
 
 export function putRoad(
   api: ApiClient,
-  roadId: string,
+  id: string,
   body: Schemas['RoadCreate'],
 ): Promise<Schemas['Road']> {
-  return api.put('/v1/roads/{roadId}', { path: { roadId }, body });
+  return api.put('/v1/roads/{id}', { path: { id }, body });
 }
 
 export function patchRoad(
   api: ApiClient,
-  roadId: string,
+  id: string,
   body: Schemas['RoadUpdate'],
 ): Promise<Schemas['Road']> {
-  return api.patch('/v1/roads/{roadId}', { path: { roadId }, body });
+  return api.patch('/v1/roads/{id}', { path: { id }, body });
 }
 
-export function deleteRoad(api: ApiClient, roadId: string): Promise<void> {
-  return api.delete('/v1/roads/{roadId}', { path: { roadId } });
+export function deleteRoad(api: ApiClient, id: string): Promise<void> {
+  return api.delete('/v1/roads/{id}', { path: { id } });
 }
 
 export function putRoadRuns(
   api: ApiClient,
-  roadId: string,
+  id: string,
   runs: Schemas['RoadRunCreate'][],
-): Promise<void> {
-  return api.put('/v1/roads/{roadId}/runs', { path: { roadId }, body: { runs } });
+): Promise<Schemas['RoadRunList']> {
+  return api.put('/v1/roads/{id}/runs', { path: { id }, body: { runs } });
 }

@@ -4,6 +4,6 @@ import type { Schemas } from './types';
 /** A full page holds the routes and moments of many drives. */
 const PAGE_TIMEOUT_MS = 60_000;
 
-export function getChanges(api: ApiClient, cursor: number): Promise<Schemas['SyncPage']> {
+export function getChanges(api: ApiClient, cursor: string): Promise<Schemas['SyncPage']> {
   return api.get('/v1/sync', { query: { cursor }, timeoutMs: PAGE_TIMEOUT_MS });
 }

@@ -23,7 +23,7 @@ import { hasRow, insertRows, selectFirstRow } from './statements';
 
 export interface DriveRepository {
   /** Stores the drive and queues its upload. Does nothing when its id is already stored. */
-  insertDrive(drive: DriveRecord, moments: Moment[], trackFile: Uint8Array): Promise<void>;
+  insertDrive(drive: DriveRecord, moments: Moment[], trackBytes: Uint8Array): Promise<void>;
   getDrive(id: string): Promise<Drive | null>;
   /** Newest first, starting after the cursor `after`. */
   listDrives(page: { after?: DriveCursor | null; limit: number }): Promise<DriveListItem[]>;
@@ -79,11 +79,11 @@ export function createDriveRepository(database: Database, accountId: string): Dr
   }
 
   return {
-    insertDrive: (drive, moments, trackFile) =>
+    insertDrive: (drive, moments, trackBytes) =>
       database.runTransaction(async (transaction) => {
         if (await hasEntity(transaction, getKey(drive.id))) return;
         await insertDriveRows(transaction, accountId, drive, moments);
-        await insertRows(transaction, 'tracks', [{ driveId: drive.id, file: trackFile }]);
+        await insertRows(transaction, 'tracks', [{ driveId: drive.id, bytes: trackBytes }]);
         await recordMutation(transaction, getKey(drive.id), 'create');
       }),
 

@@ -57,7 +57,7 @@ export async function editEntity(
 }
 
 async function removeReferences(transaction: Transaction, key: EntityKey): Promise<void> {
-  const { accountId, entityType, entityId } = key;
+  const { entityType, entityId } = key;
   if (entityType === 'car') {
     // A refusal of this car no longer applies to the null that replaces it.
     await transaction.executeStatement(
@@ -70,8 +70,6 @@ async function removeReferences(transaction: Transaction, key: EntityKey): Promi
   } else if (entityType === 'drive') {
     await deleteRows(transaction, 'road_runs', { driveId: entityId });
     await deleteMutations(transaction, { operation: 'addRuns', subject: entityId });
-    const where = { accountId, sourceDriveId: entityId };
-    await updateRows(transaction, 'roads', { sourceDriveId: null }, where);
     transaction.markChanged('roads');
   } else {
     await deleteRows(transaction, 'road_runs', { roadId: entityId });

@@ -125,15 +125,8 @@ export function toCarRow(car: CarRecord): ColumnValues {
 
 /** The columns that can change after a drive is created. */
 export function toDriveChanges(drive: DriveRecord): ColumnValues {
-  return pickFields(drive, [
-    'carId',
-    'title',
-    'audience',
-    'showRouteEnds',
-    'trackUrl',
-    'isHiddenByModerator',
-    'revision',
-  ]);
+  const { carId, title, audience, showRouteEnds, trackUrl, isHiddenByModerator, revision } = drive;
+  return { carId, title, audience, showRouteEnds, trackUrl, isHiddenByModerator, revision };
 }
 
 export function toRoadRow(road: RoadRecord): ColumnValues {

@@ -23,9 +23,9 @@ interface PendingEntity extends EntityKey {
 }
 
 export interface SyncRepository {
-  getPullState(): Promise<{ cursor: number; isRestored: boolean }>;
+  getPullState(): Promise<{ cursor: string; isRestored: boolean }>;
   /** Stores a page and its cursor in one transaction, so an interrupted pull resumes. */
-  applyPage(changes: RemoteChanges, cursor: number, isLastPage: boolean): Promise<void>;
+  applyPage(changes: RemoteChanges, cursor: string, isLastPage: boolean): Promise<void>;
   /** Entities that have a mutation that was not refused, oldest mutation first. */
   listPendingEntities(entityType: EntityType): Promise<PendingEntity[]>;
   /** A road's `addRuns` mutations, without those of drives that the server does not have yet. */
@@ -51,7 +51,7 @@ async function deleteEach(transaction: Transaction, mutations: readonly PendingM
 export function createSyncRepository(database: Database, accountId: string): SyncRepository {
   return {
     async getPullState() {
-      const [row] = await database.selectRows<{ syncCursor: number; isRestored: number }>(
+      const [row] = await database.selectRows<{ syncCursor: string; isRestored: number }>(
         'SELECT syncCursor, isRestored FROM accounts WHERE id = ?',
         [accountId],
       );

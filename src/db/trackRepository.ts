@@ -5,9 +5,9 @@ import { insertRows, selectFirstRow } from './statements';
 
 export interface TrackRepository {
   /** Null when the drive came from another phone and its track has not been downloaded. */
-  getTrackFile(driveId: string): Promise<Uint8Array | null>;
+  getTrackBytes(driveId: string): Promise<Uint8Array | null>;
   /** Does nothing when the drive was deleted during the download. */
-  storeTrackFile(driveId: string, file: Uint8Array): Promise<void>;
+  storeTrackBytes(driveId: string, bytes: Uint8Array): Promise<void>;
   setTrackUrl(driveId: string, trackUrl: string): Promise<void>;
 }
 
@@ -15,19 +15,19 @@ export function createTrackRepository(database: Database, accountId: string): Tr
   const getKey = (entityId: string): EntityKey => ({ accountId, entityType: 'drive', entityId });
 
   return {
-    async getTrackFile(driveId) {
-      const row = await selectFirstRow<{ file: Uint8Array }>(
+    async getTrackBytes(driveId) {
+      const row = await selectFirstRow<{ bytes: Uint8Array }>(
         database,
-        'SELECT file FROM tracks JOIN drives ON id = driveId WHERE id = ? AND accountId = ?',
+        'SELECT bytes FROM tracks JOIN drives ON id = driveId WHERE id = ? AND accountId = ?',
         [driveId, accountId],
       );
-      return row?.file ?? null;
+      return row?.bytes ?? null;
     },
 
-    storeTrackFile: (driveId, file) =>
+    storeTrackBytes: (driveId, bytes) =>
       database.runTransaction(async (transaction) => {
         if (!(await hasEntity(transaction, getKey(driveId)))) return;
-        await insertRows(transaction, 'tracks', [{ driveId, file }], 'IGNORE');
+        await insertRows(transaction, 'tracks', [{ driveId, bytes }], 'IGNORE');
       }),
 
     setTrackUrl: (driveId, trackUrl) =>

@@ -4,6 +4,7 @@ import type { UploadState } from './upload';
 export interface RoadRecord extends RoadGeometry {
   id: string;
   name: string;
+  /** Kept after that drive is deleted. */
   sourceDriveId: string | null;
   createdAt: string;
   /** 0 until the server has stored the road. */

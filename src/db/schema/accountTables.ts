@@ -4,7 +4,7 @@ CREATE TABLE accounts (
   id TEXT PRIMARY KEY,
   profileJson TEXT NOT NULL,
   state TEXT NOT NULL CHECK (state IN ('signedIn', 'signedOut', 'deleted')),
-  syncCursor INTEGER NOT NULL DEFAULT 0,
+  syncCursor TEXT NOT NULL DEFAULT '0',
   isRestored INTEGER NOT NULL DEFAULT 0
 );
 

@@ -9,7 +9,7 @@ CREATE TABLE cars (
   make TEXT NOT NULL,
   model TEXT NOT NULL,
   year INTEGER NOT NULL,
-  powerKw INTEGER,
+  powerKw REAL,
   drivetrain TEXT,
   photoUrl TEXT,
   photoThumbnailUrl TEXT,
@@ -85,6 +85,6 @@ CREATE TABLE moments (
 
 CREATE TABLE tracks (
   driveId TEXT PRIMARY KEY REFERENCES drives (id) ON DELETE CASCADE,
-  file BLOB NOT NULL
+  bytes BLOB NOT NULL
 );
 `;

@@ -7,6 +7,7 @@ import { createTrackService, type TrackService } from '../drives/trackService';
 import { createOutbox, type Outbox } from '../outbox/outbox';
 import { type AvatarService, createAvatarService } from '../photos/avatarService';
 import { type CarPhotoService, createCarPhotoService } from '../photos/carPhotoService';
+import { RecordingService } from '../recording/RecordingService';
 import { createSyncService, type SyncService } from '../sync/syncService';
 import { type AccountScope, createAccountScope } from './accountScope';
 import { createProfileService, type ProfileService } from './profileService';
@@ -22,6 +23,7 @@ export interface AccountServices extends AccountScope {
   outbox: Outbox;
   carPhotos: CarPhotoService;
   avatar: AvatarService;
+  recording: RecordingService;
 }
 
 export function createAccountServices(device: DeviceServices, me: Me): AccountServices {
@@ -43,6 +45,7 @@ export function createAccountServices(device: DeviceServices, me: Me): AccountSe
     roads,
     sync,
     outbox,
+    recording: new RecordingService(scope, drives),
     carPhotos: createCarPhotoService(scope, cars, outbox),
     avatar: createAvatarService(scope, profile, outbox),
   };

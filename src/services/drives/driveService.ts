@@ -1,4 +1,4 @@
-import { encodeTrackFile } from '../../analysis/track/trackFile';
+import { serializeTrack } from '../../analysis/track/trackBytes';
 import type { DriveAnalysis } from '../../analysis/types';
 import { createDriveRepository, type DriveRepository } from '../../db/driveRepository';
 import type { DriveFields, DriveOrigin } from '../../models/drive';
@@ -30,7 +30,7 @@ export function createDriveService({ database, accountId, device }: AccountScope
     ...repository,
 
     async saveDrive({ analysis, title, showRouteEnds, importHash, ...fields }) {
-      const trackFile = await encodeTrackFile(analysis.track, createYieldControl());
+      const trackBytes = await serializeTrack(analysis.track, createYieldControl());
       const drive = {
         ...analysis.summary,
         ...fields,
@@ -45,7 +45,7 @@ export function createDriveService({ database, accountId, device }: AccountScope
         ...moment,
         id: device.crypto.createUuid(),
       }));
-      await repository.insertDrive(drive, moments, trackFile);
+      await repository.insertDrive(drive, moments, trackBytes);
     },
 
     subscribeToNewDrives: (listener) =>

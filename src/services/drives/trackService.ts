@@ -1,3 +1,4 @@
+import { deserializeTrack, serializeTrack } from '../../analysis/track/trackBytes';
 import { decodeTrackFile } from '../../analysis/track/trackFile';
 import type { Track } from '../../analysis/types';
 import { downloadTrack } from '../../api/drives';
@@ -15,11 +16,12 @@ export function createTrackService({ api, database, accountId }: AccountScope): 
 
   return {
     async loadTrack(driveId, signal) {
-      const storedFile = await repository.getTrackFile(driveId);
-      const file = storedFile ?? (await downloadTrack(api, driveId, signal));
-      // Decoding comes first, so that a damaged download is not kept.
-      const track = await decodeTrackFile(file, createYieldControl(signal));
-      if (!storedFile) await repository.storeTrackFile(driveId, file);
+      const yieldControl = createYieldControl(signal);
+      const storedBytes = await repository.getTrackBytes(driveId);
+      if (storedBytes) return deserializeTrack(storedBytes, yieldControl);
+
+      const track = await decodeTrackFile(await downloadTrack(api, driveId, signal), yieldControl);
+      await repository.storeTrackBytes(driveId, await serializeTrack(track, yieldControl));
       return track;
     },
   };

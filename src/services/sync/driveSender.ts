@@ -1,3 +1,5 @@
+import { deserializeTrack } from '../../analysis/track/trackBytes';
+import { encodeTrackFile } from '../../analysis/track/trackFile';
 import { ApiError, hasErrorCode } from '../../api/apiError';
 import { deleteDrive, patchDrive, putDrive } from '../../api/drives';
 import { uploadMedia } from '../../api/media';
@@ -8,6 +10,7 @@ import type { WriteResult } from '../../db/syncRepository';
 import { createTrackRepository } from '../../db/trackRepository';
 import type { DriveRecord } from '../../models/drive';
 import type { AccountScope } from '../account/accountScope';
+import { createYieldControl } from '../createYieldControl';
 import { type EntitySender, pickEditedFields } from './entitySender';
 
 const PRIVACY_FIELDS = ['audience', 'showRouteEnds'] as const;
@@ -32,9 +35,11 @@ export function createDriveSender(scope: AccountScope): EntitySender<DriveRecord
   const tracks = createTrackRepository(database, accountId);
 
   /** React Native can send multipart bytes only from a file. */
-  async function uploadTrack(driveId: string, file: Uint8Array): Promise<string> {
+  async function uploadTrack(driveId: string, trackBytes: Uint8Array): Promise<string> {
     const path = `${cacheDirectory}/track-upload.zip`;
-    await device.files.writeBytes(path, file);
+    const yieldControl = createYieldControl(scope.signal);
+    const track = await deserializeTrack(trackBytes, yieldControl);
+    await device.files.writeBytes(path, await encodeTrackFile(track, yieldControl));
     try {
       const { url } = await uploadMedia(api, device.files, 'track', path);
       await tracks.setTrackUrl(driveId, url);
@@ -54,8 +59,8 @@ export function createDriveSender(scope: AccountScope): EntitySender<DriveRecord
     async sendCreate(drive) {
       const { id, revision, isHiddenByModerator, trackUrl, ...fields } = drive;
       const moments = await drives.listMoments(id);
-      const file = await tracks.getTrackFile(id);
-      if (!file) throw new ApiError('cancelled', `Drive ${id} was deleted before its upload`);
+      const trackBytes = await tracks.getTrackBytes(id);
+      if (!trackBytes) throw new ApiError('cancelled', `Drive ${id} was deleted before its upload`);
 
       const sendDrive = async (url: string): Promise<WriteResult> =>
         toWriteResult(drive, await putDrive(api, id, { ...fields, moments, trackUrl: url }));
@@ -66,7 +71,7 @@ export function createDriveSender(scope: AccountScope): EntitySender<DriveRecord
           if (!hasErrorCode(error, 'media_missing')) throw error;
         }
       }
-      return sendDrive(await uploadTrack(id, file));
+      return sendDrive(await uploadTrack(id, trackBytes));
     },
 
     async sendUpdate(drive, mutations) {

@@ -1,0 +1,24 @@
+import type { Handlers } from '../handlerTypes';
+
+export const safetyHandlers = {
+  // There is no moderator here. Tests read a report from `listRequests('createReport')`.
+  createReport: () => undefined,
+
+  getExport: ({ user }) => ({
+    user: user.me,
+    records: {
+      comments: [],
+      likes: [],
+      following: [],
+      followers: [],
+      blocks: [],
+      reports: [],
+      moderationActions: [],
+      subscriptions: [],
+      receipts: [],
+      sessions: [],
+      images: [],
+    },
+    nextCursor: null,
+  }),
+} satisfies Partial<Handlers>;
