@@ -52,7 +52,9 @@ export async function analyzeDrive(
 
   const motionCoverage = computeMotionCoverage(track);
   const speedReason = hasSpeedData ? null : 'noSpeedData';
-  const unscoredReason = isTooShortToScore(statistics) ? 'tooShort' : speedReason;
+  const unscoredReason: UnscoredReason | null = isTooShortToScore(statistics)
+    ? 'tooShort'
+    : speedReason;
   const categories = getScoredCategories(unscoredReason, motionCoverage);
   const moments = await findMoments(track, signals, categories, yieldControl);
   onProgress(PROGRESS.moments);

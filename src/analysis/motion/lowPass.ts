@@ -1,5 +1,4 @@
 import { smoothGaussian } from '../signal/gaussian';
-import { clamp } from '../units';
 import { SAMPLE_RATE_HZ, type PlanarSignal } from './signals';
 
 const ACCELERATION_SIGMA = 0.25 * SAMPLE_RATE_HZ;
@@ -15,24 +14,28 @@ export interface FilteredAcceleration extends PlanarSignal {
   jerk: Float64Array;
 }
 
-/** Returns a low-pass for `values` that blends into a wider one as their vibration rises. */
-function createAdaptiveLowPass(values: Float64Array): (sigma: number) => Float64Array {
+/** The local mean square of what lies above the frequencies of driving. */
+function measureVibration(values: Float64Array): Float64Array {
   const squares = smoothGaussian(values, VIBRATION_CUTOFF_SIGMA);
   for (let index = 0; index < values.length; index++) {
-    squares[index] = (values[index] - squares[index]) ** 2;
+    const residual = values[index] - squares[index];
+    squares[index] = residual * residual;
   }
-  const meanSquares = smoothGaussian(squares, VIBRATION_WINDOW_SIGMA);
-  const wide = smoothGaussian(values, VIBRATING_SIGMA);
-  return (sigma) => {
-    const smoothed = smoothGaussian(values, sigma);
-    for (let index = 0; index < values.length; index++) {
-      if (meanSquares[index] <= MIN_VIBRATION_MS2 * MIN_VIBRATION_MS2) continue;
-      const excessMs2 = Math.sqrt(meanSquares[index]) - MIN_VIBRATION_MS2;
-      const blend = clamp(excessMs2 / (MAX_VIBRATION_MS2 - MIN_VIBRATION_MS2), 0, 1);
-      smoothed[index] += (wide[index] - smoothed[index]) * blend;
-    }
-    return smoothed;
-  };
+  return smoothGaussian(squares, VIBRATION_WINDOW_SIGMA);
+}
+
+/** Low-passes `values` with `sigma`, and blends into a wider filter as `vibration` rises. */
+function smoothAdaptively(values: Float64Array, sigma: number, vibration: Float64Array) {
+  const smoothed = smoothGaussian(values, sigma);
+  let wide: Float64Array | undefined;
+  for (let index = 0; index < values.length; index++) {
+    if (vibration[index] <= MIN_VIBRATION_MS2 * MIN_VIBRATION_MS2) continue;
+    wide ??= smoothGaussian(values, VIBRATING_SIGMA);
+    const excessMs2 = Math.sqrt(vibration[index]) - MIN_VIBRATION_MS2;
+    const blend = Math.min(1, excessMs2 / (MAX_VIBRATION_MS2 - MIN_VIBRATION_MS2));
+    smoothed[index] += (wide[index] - smoothed[index]) * blend;
+  }
+  return smoothed;
 }
 
 function differentiate(values: Float64Array): Float64Array {
@@ -44,10 +47,13 @@ function differentiate(values: Float64Array): Float64Array {
 }
 
 export function filterAcceleration({ x, y }: PlanarSignal): FilteredAcceleration {
-  const filterLongitudinal = createAdaptiveLowPass(x);
+  const vibrationX = measureVibration(x);
+  const vibrationY = measureVibration(y);
+  // Differentiation amplifies noise, so for jerk the vibration of both axes counts.
+  const totalVibration = vibrationX.map((meanSquare, index) => meanSquare + vibrationY[index]);
   return {
-    x: filterLongitudinal(ACCELERATION_SIGMA),
-    y: createAdaptiveLowPass(y)(ACCELERATION_SIGMA),
-    jerk: differentiate(filterLongitudinal(JERK_SIGMA)),
+    x: smoothAdaptively(x, ACCELERATION_SIGMA, vibrationX),
+    y: smoothAdaptively(y, ACCELERATION_SIGMA, vibrationY),
+    jerk: differentiate(smoothAdaptively(x, JERK_SIGMA, totalVibration)),
   };
 }

@@ -4,10 +4,11 @@ const PADDING_SIGMAS = 3;
 /** Below this share of the kernel's weight, too few values remain for a reliable mean. */
 const MIN_KNOWN_WEIGHT = 0.2;
 
-/** Young, van Vliet and van Ginkel, "Recursive Gabor filtering" (2002). */
+/** Young and van Vliet, "Recursive implementation of the Gaussian filter" (1995). */
 function computeCoefficients(sigma: number) {
+  const q =
+    sigma >= 2.5 ? 0.98711 * sigma - 0.9633 : 3.97156 - 4.14554 * Math.sqrt(1 - 0.26891 * sigma);
   const [m0, m1, m2] = [1.1668, 1.10783, 1.40586];
-  const q = 1.31564 * (Math.sqrt(1 + 0.490811 * sigma * sigma) - 1);
   const scale = (m0 + q) * (m1 * m1 + m2 * m2 + 2 * m1 * q + q * q);
   const b1 = (q * (2 * m0 * m1 + m1 * m1 + m2 * m2 + (2 * m0 + 4 * m1) * q + 3 * q * q)) / scale;
   const b2 = (-q * q * (m0 + 2 * m1 + 3 * q)) / scale;

@@ -1,4 +1,5 @@
 import { wrapDegrees } from '../geo';
+import { computeMean } from '../signal/aggregates';
 import { smoothGaussian } from '../signal/gaussian';
 import { resampleLinear } from '../signal/interpolation';
 import { expandRange, findRuns } from '../signal/ranges';
@@ -32,6 +33,9 @@ function buildHeadingPath(fixes: TrackFixes, context: IndexRange, range: IndexRa
     if (Number.isNaN(fixes.headingDeg[index])) continue;
     if (previous !== null) {
       positionM += Math.min(MAX_STEP_M, fixes.distanceM[index] - fixes.distanceM[previous]);
+    }
+    // Turning at walking pace, between two fixes with a heading, is a manoeuvre rather than a bend.
+    if (previous === index - 1) {
       headingDeg += wrapDegrees(fixes.headingDeg[index] - fixes.headingDeg[previous]);
     }
     path.positionsM.push(positionM);
@@ -44,16 +48,12 @@ function buildHeadingPath(fixes: TrackFixes, context: IndexRange, range: IndexRa
   return path;
 }
 
-/** Whether some 150 m of `run` turn by more than 30° at a mean speed above 20 km/h. */
+/** Whether `run` is driven above 20 km/h, and some 150 m of it turn by more than 30°. */
 function isCorner(run: IndexRange, headingsDeg: Float64Array, speedsMs: Float64Array): boolean {
+  if (computeMean(speedsMs, run.start, run.end + 1) <= MIN_CORNER_SPEED_MS) return false;
   for (let start = run.start; start < run.end; start++) {
-    const maxEnd = Math.min(run.end, start + MAX_CORNER_LENGTH_M / CELL_M);
-    let speedSumMs = 0;
-    for (let end = start + 1; end <= maxEnd; end++) {
-      speedSumMs += speedsMs[end];
-      const hasTurned = Math.abs(headingsDeg[end] - headingsDeg[start]) > MIN_CORNER_TURN_DEG;
-      if (hasTurned && speedSumMs / (end - start) > MIN_CORNER_SPEED_MS) return true;
-    }
+    const end = Math.min(run.end, start + MAX_CORNER_LENGTH_M / CELL_M);
+    if (Math.abs(headingsDeg[end] - headingsDeg[start]) > MIN_CORNER_TURN_DEG) return true;
   }
   return false;
 }
