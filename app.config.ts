@@ -100,7 +100,7 @@ export function createAppConfig(options: AppConfigOptions): ExpoConfig {
 }
 
 export default createAppConfig({
-  apiUrl: process.env.LEGATO_API_URL,
+  apiUrl: process.env.LEGATO_API_URL?.replace(/\/+$/, ''),
   assetsDirectory: './assets',
   applicationId: 'app.legato',
 });

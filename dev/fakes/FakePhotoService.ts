@@ -5,6 +5,7 @@ export class FakePhotoService implements PhotoService {
   /** What the next `pickPhoto` call returns. Null is a cancelled picker. */
   nextPhoto: { bytes: Uint8Array; size: PixelSize } | null = null;
   isLibraryAccessDenied = false;
+  imageCacheClearCount = 0;
   readonly capturedSizes: PixelSize[] = [];
   readonly savedUris: string[] = [];
 
@@ -27,5 +28,9 @@ export class FakePhotoService implements PhotoService {
     if (this.isLibraryAccessDenied) return 'denied';
     this.savedUris.push(uri);
     return 'saved';
+  }
+
+  async clearImageCache(): Promise<void> {
+    this.imageCacheClearCount += 1;
   }
 }

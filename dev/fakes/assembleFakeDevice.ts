@@ -1,5 +1,6 @@
 import type { DeviceServices } from '../../src/platform/deviceServices';
 import type { NetworkTransport } from '../../src/platform/transport';
+import { getSampleCollector } from '../../src/services/recording/SampleCollector';
 import type { FakeBilling } from './FakeBilling';
 import type { FakeClock } from './FakeClock';
 import type { FakeDisk } from './FakeDisk';
@@ -49,7 +50,9 @@ export function assembleFakeDevice(
   const network = new FakeNetwork(realTransport);
   const device: FakeDevice = {
     ...parts,
-    location: new FakeLocationService(locationState, parts.clock, async () => {}),
+    location: new FakeLocationService(locationState, parts.clock, (fixes) =>
+      getSampleCollector(device).handleLocationBatch(fixes),
+    ),
     motion: new FakeMotionService(),
     secureStorage: new InMemoryStorage(parts.disk.secureItems),
     keyValueStorage: new InMemoryStorage(parts.disk.keyValueItems),

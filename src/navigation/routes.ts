@@ -36,7 +36,9 @@ export type AppRoutes = {
   Subscription: undefined;
 
   // rootScreens.tsx
-  DriveDetail: { driveId: string };
+  Recording: undefined;
+  LocationAccess: undefined;
+  DriveDetail: { driveId: string; isNew?: boolean };
   Post: { driveId: string };
   Comments: { driveId: string };
   CarForm: { carId: string } | undefined;

@@ -16,6 +16,8 @@ export interface PhotoService {
   captureView(view: RefObject<View | null>, size: PixelSize): Promise<string>;
   /** Asks for write-only access if needed. */
   saveToLibrary(uri: string): Promise<'saved' | 'denied'>;
+  /** Removes every downloaded image from the disk and from memory. */
+  clearImageCache(): Promise<void>;
 }
 
 /** Scales `size` down, never up, until its longer edge is at most `maxEdgePx`. */

@@ -6,7 +6,8 @@ export const record = {
     ready: 'GPS ready',
     searching: 'Finding GPS',
     weak: 'Weak GPS',
-    off: 'Location off',
+    denied: 'Location off',
+    servicesOff: 'Location off',
     approximate: 'Approximate',
     undetermined: 'Allow location',
   },
@@ -15,11 +16,12 @@ export const record = {
     add: 'Add your car',
     change: 'Car: {{name}}. Change car',
     choose: 'Which car?',
-    none: 'No car',
   },
   week: {
     title: 'This week',
-    open: 'This week, {{distance}}. Open Insights',
+    open_one: 'This week, {{distance}} in {{count}} drive. Open Insights',
+    open_other: 'This week, {{distance}} in {{count}} drives. Open Insights',
+    dayInitials: ['M', 'T', 'W', 'T', 'F', 'S', 'S'],
     chart: 'Distance for each day of this week',
     drives_one: 'Drive',
     drives_other: 'Drives',
@@ -51,27 +53,30 @@ export const record = {
     stopLabel: 'Stop recording',
     signalLostTitle: 'GPS signal lost',
     signalLostMessage: 'Still recording. We’ll mark the gap.',
-    storageFullTitle: 'Your phone is out of space',
-    writeFailedTitle: 'Can’t write to this phone',
-    writeFailedMessage: 'Everything up to now is safe. Sort it out once you’ve parked.',
+    writeFailedTitle: {
+      storageFull: 'Your phone is out of space',
+      unexpected: 'Can’t save to this phone',
+    },
+    writeFailedMessage: 'What’s recorded so far is safe. Deal with it once you’ve parked.',
   },
   save: {
     title: 'Save your drive',
     times: '{{start}} to {{end}}',
     summary: '{{distance}} · {{times}}',
     tooShort: 'Too short to score. You can still save it.',
-    audience: 'Who can see it',
     confirm: 'Save drive',
     keepRecording: 'Keep recording',
+    resume: 'Resume',
     discard: 'Discard',
   },
   stopped: {
     title: 'Your drive isn’t saved yet',
     message: 'It stays on this phone until you save or discard it.',
-    recoveredTitle: 'We kept your drive',
-    recoveredMessage: 'Legato closed before you saved it. Save what was recorded, or carry on.',
-    resume: 'Resume',
-    later: 'Decide later',
+  },
+  recovered: {
+    title: 'We kept your drive',
+    message:
+      'Legato closed before you saved it. Save what was recorded, or pick up where it stopped.',
   },
   discard: {
     title: 'Discard this drive?',
@@ -85,14 +90,26 @@ export const record = {
     message: 'Checking braking, throttle and cornering.',
   },
   failure: {
-    storageFullTitle: 'Your phone is out of space',
-    startTitle: 'Couldn’t start recording',
-    saveTitle: 'Couldn’t score your drive',
-    storageFullMessage: 'Free up some storage, then try again.',
-    storageFullSaveMessage: 'Your recording is safe. Free up some storage, then try again.',
-    startMessage: 'Check that location is on, then try again.',
-    saveMessage: 'Your recording is safe on this phone. Nothing was lost.',
-    retry: 'Try again',
+    start: {
+      storageFull: {
+        title: 'Your phone is out of space',
+        message: 'Free up some storage, then try again.',
+      },
+      unexpected: {
+        title: 'Couldn’t start recording',
+        message: 'Check that location is on, then try again.',
+      },
+    },
+    save: {
+      storageFull: {
+        title: 'Your phone is out of space',
+        message: 'Your recording is safe. Free up some storage, then try again.',
+      },
+      unexpected: {
+        title: 'Couldn’t score your drive',
+        message: 'Your recording is safe on this phone. Give it another try.',
+      },
+    },
   },
   access: {
     undetermined: {

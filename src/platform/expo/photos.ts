@@ -1,4 +1,5 @@
 import { File } from 'expo-file-system';
+import { Image } from 'expo-image';
 import { ImageManipulator, SaveFormat, type ImageResult } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { Asset, requestPermissionsAsync } from 'expo-media-library';
@@ -36,6 +37,10 @@ export const expoPhotos: PhotoService = {
     if (!granted) return 'denied';
     await Asset.create(uri);
     return 'saved';
+  },
+
+  async clearImageCache() {
+    await Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]);
   },
 };
 

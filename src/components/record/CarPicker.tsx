@@ -1,0 +1,105 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { CarChoice } from '../../hooks/record/useCarChoice';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { radii, spacing } from '../../theme/tokens';
+import { formatCarName } from '../../utils/formatCarName';
+import { AppText } from '../common/AppText';
+import { CarPhoto } from '../common/CarPhoto';
+import { Icon } from '../common/Icon';
+import { OptionRow } from '../common/OptionRow';
+import { PillButton } from '../common/PillButton';
+import { PressableScale } from '../common/PressableScale';
+import { Sheet } from '../common/Sheet';
+
+const PILL_HEIGHT = 52;
+
+interface CarPickerProps {
+  choice: CarChoice;
+  onAddCar: () => void;
+}
+
+export function CarPicker({ choice, onAddCar }: CarPickerProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const selectedCar = choice.cars.find(({ id }) => id === choice.carId);
+
+  if (choice.isLoading) return <View style={styles.placeholder} />;
+  if (!selectedCar) {
+    return (
+      <PillButton
+        label={t('record.car.add')}
+        icon="add"
+        variant="secondary"
+        size="medium"
+        onPress={onAddCar}
+      />
+    );
+  }
+
+  return (
+    <>
+      <PressableScale
+        accessibilityLabel={t('record.car.change', { name: formatCarName(selectedCar) })}
+        onPress={() => setIsSheetOpen(true)}
+        style={styles.pill}
+      >
+        <CarPhoto uri={selectedCar.thumbnailUri} style={styles.pillPhoto} />
+        <AppText variant="strong" numberOfLines={1} style={styles.name}>
+          {formatCarName(selectedCar)}
+        </AppText>
+        <Icon name="chevron-down" size={16} color="mutedText" />
+      </PressableScale>
+      <Sheet
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+        title={t('record.car.choose')}
+      >
+        <View role="radiogroup" accessibilityLabel={t('record.car.label')} style={styles.options}>
+          {choice.cars.map((car) => {
+            const isLocked = !choice.selectableCarIds.includes(car.id);
+            return (
+              <OptionRow
+                key={car.id}
+                title={formatCarName(car)}
+                description={String(car.year)}
+                leading={<CarPhoto uri={car.thumbnailUri} style={styles.rowPhoto} />}
+                badge={isLocked ? t('common.pro') : undefined}
+                isDisabled={isLocked}
+                isSelected={car.id === choice.carId}
+                onPress={() => {
+                  choice.selectCar(car.id);
+                  setIsSheetOpen(false);
+                }}
+              />
+            );
+          })}
+        </View>
+      </Sheet>
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  placeholder: { height: PILL_HEIGHT },
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    maxWidth: '100%',
+    minHeight: PILL_HEIGHT,
+    paddingLeft: 5,
+    paddingRight: spacing.lg,
+    borderRadius: radii.pill,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  pillPhoto: { width: 64, height: 40, borderRadius: radii.pill },
+  name: { flexShrink: 1 },
+  options: { gap: spacing.sm },
+  rowPhoto: { width: 72, height: 48, borderRadius: radii.thumbnail },
+}));
