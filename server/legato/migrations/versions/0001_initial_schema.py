@@ -126,11 +126,11 @@ def upgrade() -> None:
     op.create_index(op.f("ix_users_active_car_id"), "users", ["active_car_id"], unique=False)
     op.create_index(op.f("ix_users_avatar_id"), "users", ["avatar_id"], unique=False)
     op.create_index(
-        "ix_users_suspended",
+        "ix_users_unlisted",
         "users",
         ["id"],
         unique=False,
-        postgresql_where=sa.text("suspended_at IS NOT NULL"),
+        postgresql_where=sa.text("suspended_at IS NOT NULL OR nickname IS NULL"),
     )
     op.create_table(
         "blocks",
@@ -667,7 +667,14 @@ def upgrade() -> None:
         "drives",
         ["owner_id", "started_at", "id"],
         unique=False,
-        postgresql_include=["distance_m", "flow_score", "source", "is_leaderboard_eligible"],
+        postgresql_include=[
+            "audience",
+            "car_id",
+            "distance_m",
+            "flow_score",
+            "source",
+            "is_leaderboard_eligible",
+        ],
         postgresql_where=sa.text("audience <> 'private' AND hidden_at IS NULL"),
     )
     op.create_index(
