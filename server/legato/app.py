@@ -64,7 +64,7 @@ def create_app(
         transports=["websocket"],
         cors_allowed_origins=socket_origins,
     )
-    register_socket_handlers(app)
+    register_socket_handlers()
 
     # Outermost, so that the socket's origin check sees the forwarded scheme and host.
     if proxy_count := settings.trusted_proxy_count:

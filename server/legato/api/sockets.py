@@ -1,10 +1,12 @@
 """The Socket.IO endpoint: authentication, `post.watch`, and closing unauthorized sockets."""
 
 import logging
+from collections.abc import Callable
 from threading import Lock
 
 import flask_socketio
-from flask import Flask, request
+from flask import current_app, request
+from flask.ctx import AppContext
 from pydantic import ValidationError
 from sqlalchemy.exc import SQLAlchemyError
 
@@ -23,9 +25,8 @@ logger = logging.getLogger(__name__)
 class SocketNamespace(flask_socketio.Namespace):
     """Events stop the moment a socket loses its authorization; the sweep then closes it."""
 
-    def __init__(self, app: Flask) -> None:
+    def __init__(self) -> None:
         super().__init__(NAMESPACE)
-        self.app = app
         self.sweep_lock = Lock()
 
     def trigger_event(self, event: str, *arguments: object) -> object:
@@ -47,7 +48,7 @@ class SocketNamespace(flask_socketio.Namespace):
             ) from error
         # Started here rather than with the application, which workers and commands also create.
         if self.sweep_lock.acquire(blocking=False):
-            socketio.start_background_task(self.sweep_forever)
+            socketio.start_background_task(sweep_forever, current_app.app_context)
 
     def on_disconnect(self, _reason: object = None) -> None:
         try:
@@ -66,29 +67,32 @@ class SocketNamespace(flask_socketio.Namespace):
         commit_transaction()
         return None
 
-    def sweep_forever(self) -> None:
-        while True:
-            socketio.sleep(SWEEP_INTERVAL_S)
-            try:
-                self.close_unauthorized_sockets()
-            except Exception:
-                logger.exception("socket sweep failed")
 
-    def close_unauthorized_sockets(self) -> None:
-        participants = self.server.manager.get_participants(NAMESPACE, None)
-        socket_ids = [socket_id for socket_id, _ in participants]
-        if not socket_ids:
-            return
-        with self.app.app_context():
-            unauthorized_ids = socket_connections.find_unauthorized_socket_ids(socket_ids)
-            commit_transaction()
-        for socket_id in unauthorized_ids:
-            self.server.disconnect(socket_id, NAMESPACE, ignore_queue=True)
-
-
-def register_socket_handlers(app: Flask) -> None:
+def register_socket_handlers() -> None:
     """Call after `socketio.init_app`."""
-    socketio.on_namespace(SocketNamespace(app))
+    socketio.on_namespace(SocketNamespace())
+
+
+def sweep_forever(create_app_context: Callable[[], AppContext]) -> None:
+    while True:
+        socketio.sleep(SWEEP_INTERVAL_S)
+        try:
+            with create_app_context():
+                close_unauthorized_sockets()
+        except Exception:
+            logger.exception("socket sweep failed")
+
+
+def close_unauthorized_sockets() -> None:
+    """Close this instance's sockets whose token, session or account is no longer valid."""
+    participants = socketio.server.manager.get_participants(NAMESPACE, None)
+    socket_ids = [socket_id for socket_id, _ in participants]
+    if not socket_ids:
+        return
+    unauthorized_ids = socket_connections.find_unauthorized_socket_ids(socket_ids)
+    commit_transaction()
+    for socket_id in unauthorized_ids:
+        socketio.server.disconnect(socket_id, NAMESPACE, ignore_queue=True)
 
 
 def get_socket_id() -> str:

@@ -16,7 +16,12 @@ from legato.models.enums import DriveSource
 from legato.models.leaderboard import LeaderboardTotal
 from legato.models.user import User
 from legato.services.social.drive_totals import TOTALS_COLUMNS
-from legato.services.social.statements import TARGET_USER_ID, execute_statement, inline_member
+from legato.services.social.statements import (
+    ROW_LIMIT,
+    TARGET_USER_ID,
+    execute_statement,
+    inline_member,
+)
 from legato.services.social.visibility import is_drive_shared
 
 BUILD_BATCH_SIZE = 200
@@ -34,7 +39,7 @@ DELETE_TOTAL = delete(LeaderboardTotal).where(LeaderboardTotal.user_id == TARGET
 LOCK_USERS_WITHOUT_TOTAL = (
     select(User.id)
     .where(~exists().where(LeaderboardTotal.user_id == User.id))
-    .limit(BUILD_BATCH_SIZE)
+    .limit(ROW_LIMIT)
     .with_for_update(read=True, skip_locked=True)
 )
 
@@ -54,7 +59,7 @@ def invalidate_leaderboard_total(user_id: UUID) -> None:
 
 def build_missing_totals() -> None:
     """Commit after each batch, so that no user's writes wait long."""
-    while user_ids := execute_statement(LOCK_USERS_WITHOUT_TOTAL).scalars().all():
+    while user_ids := lock_next_batch():
         totals = (
             select(User.id, USER_TOTALS)
             .join_from(User, USER_TOTALS, true())
@@ -66,3 +71,7 @@ def build_missing_totals() -> None:
             .on_conflict_do_nothing()
         )
         commit_transaction()
+
+
+def lock_next_batch() -> list[UUID]:
+    return list(execute_statement(LOCK_USERS_WITHOUT_TOTAL, row_limit=BUILD_BATCH_SIZE).scalars())

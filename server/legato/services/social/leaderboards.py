@@ -18,7 +18,7 @@ from legato.schemas.leaderboards import Leaderboard, LeaderboardEntry, WeeklyLea
 from legato.services.authentication import CurrentUser
 from legato.services.social.drive_totals import TOTALS_COLUMNS, build_drive_totals
 from legato.services.social.leaderboard_totals import IS_DRIVE_RANKED
-from legato.services.social.statements import VIEWER_ID, execute_statement, inline_member
+from legato.services.social.statements import ROW_LIMIT, VIEWER_ID, execute_statement, inline_member
 from legato.services.social.user_rows import (
     USER_SUMMARY_COLUMNS,
     build_user_summary,
@@ -55,7 +55,7 @@ def select_ranked(member_totals: Select[Any]) -> Select[Any]:
     rows = ranked.subquery("ranked")
     return (
         select(rows)
-        .where(or_(rows.c.rank <= MAX_ENTRY_COUNT, rows.c.user_id == VIEWER_ID))
+        .where(or_(rows.c.rank <= ROW_LIMIT, rows.c.user_id == VIEWER_ID))
         .order_by(rows.c.rank)
     )
 
@@ -113,11 +113,14 @@ def get_all_time_leaderboard(viewer: CurrentUser) -> Leaderboard:
 
 
 def fetch_leaderboard(statement: Select[Any], viewer_id: UUID, **parameters: object) -> Leaderboard:
+    rows = execute_statement(
+        statement, viewer_id=viewer_id, row_limit=MAX_ENTRY_COUNT, **parameters
+    )
     entries = [
         LeaderboardEntry(
             rank=row.rank, user=build_user_summary(row), totals=build_drive_totals(row)
         )
-        for row in execute_statement(statement, viewer_id=viewer_id, **parameters)
+        for row in rows
     ]
     viewer_entry = next((entry for entry in entries if entry.user.id == viewer_id), None)
     if viewer_entry is None:
