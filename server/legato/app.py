@@ -13,12 +13,12 @@ from legato.api import health, store_webhooks
 from legato.api.error_handlers import register_error_handlers
 from legato.api.openapi import create_api
 from legato.api.sockets import register_socket_handlers
-from legato.core.concurrency import is_gevent_active
-from legato.core.extensions import db, jwt, limiter, migrate, socketio
+from legato.core.extensions import db, jwt, limiter, migrate
 from legato.core.flask_config import build_flask_config
 from legato.core.http import JsonProvider, add_security_headers
 from legato.core.logs import configure_logging, register_request_logging
 from legato.core.settings import Settings
+from legato.core.socket_server import configure_socket_server
 from legato.core.task_queue import configure_task_queue
 from legato.services.billing.registry import (
     ReceiptVerifiers,
@@ -57,13 +57,7 @@ def create_app(
     limiter.init_app(app)
     Mail(app)
     configure_task_queue(app, settings)
-    socketio.init_app(
-        app,
-        async_mode="gevent" if is_gevent_active() else "threading",
-        message_queue=settings.redis_url,
-        transports=["websocket"],
-        cors_allowed_origins=socket_origins,
-    )
+    configure_socket_server(app, settings, socket_origins)
     register_socket_handlers()
 
     # Outermost, so that the socket's origin check sees the forwarded scheme and host.

@@ -13,11 +13,12 @@ from typing import TypeVar, get_type_hints
 from flask import Response, request
 from flask_limiter.util import get_remote_address
 from flask_openapi3.blueprint import APIBlueprint
-from flask_openapi3.models import Tag
+from flask_openapi3.models.tag import Tag
 from pydantic import BaseModel
 from pydantic.alias_generators import to_camel
 
 from legato.api.current_user import Access, authenticate_request, get_current_user
+from legato.core.extensions import db
 from legato.core.http import MAX_JSON_BODY_BYTES
 from legato.core.rate_limits import RateLimit, limit_rate
 from legato.core.transactions import commit_transaction
@@ -46,6 +47,9 @@ def apply_route_policy() -> None:
         policy = policies_by_endpoint[request.endpoint]
         request.max_content_length = policy.max_body_bytes
         authenticate_request(policy.access)
+        if request.content_type:
+            # A phone may take minutes to send a body, and must not hold a connection meanwhile.
+            db.session.close()
 
 
 class Router:

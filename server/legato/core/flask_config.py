@@ -2,10 +2,13 @@
 
 from datetime import timedelta
 
+from jwt import Key
+
 from legato.core.http import MAX_JSON_BODY_BYTES
 from legato.core.settings import SETTINGS_CONFIG_KEY, Settings
 
 REDIS_TIMEOUT_S = 1
+REDIS_OPTIONS = {"socket_connect_timeout": REDIS_TIMEOUT_S, "socket_timeout": REDIS_TIMEOUT_S}
 IDLE_TRANSACTION_TIMEOUT_S = 120
 
 
@@ -16,6 +19,7 @@ def build_flask_config(settings: Settings) -> dict[str, object]:
         "MAX_CONTENT_LENGTH": MAX_JSON_BODY_BYTES,
         "SQLALCHEMY_DATABASE_URI": settings.database_url,
         "SQLALCHEMY_ENGINE_OPTIONS": build_engine_options(settings),
+        "JWT_SECRET_KEY": Key.from_secret(settings.secret_key.get_secret_value(), "HS256"),
         "JWT_ACCESS_TOKEN_EXPIRES": timedelta(seconds=settings.access_token_lifetime_s),
         "JWT_REFRESH_TOKEN_EXPIRES": timedelta(seconds=settings.refresh_token_lifetime_s),
         "JWT_COOKIE_CSRF_PROTECT": False,
@@ -27,10 +31,7 @@ def build_flask_config(settings: Settings) -> dict[str, object]:
         "MAIL_DEBUG": False,
         "MAIL_SUPPRESS_SEND": False,
         "RATELIMIT_STORAGE_URI": settings.redis_url or "memory://",
-        "RATELIMIT_STORAGE_OPTIONS": {
-            "socket_connect_timeout": REDIS_TIMEOUT_S,
-            "socket_timeout": REDIS_TIMEOUT_S,
-        },
+        "RATELIMIT_STORAGE_OPTIONS": REDIS_OPTIONS,
         # While Redis is down, each instance counts on its own.
         "RATELIMIT_IN_MEMORY_FALLBACK_ENABLED": True,
     }

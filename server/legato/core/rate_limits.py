@@ -20,6 +20,7 @@ class RateLimit(StrEnum):
     UPLOAD = "upload"
     SEARCH = "search"
     REPORT = "report"
+    RECEIPT = "receipt"
 
 
 def limit_rate(

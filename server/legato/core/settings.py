@@ -6,7 +6,6 @@ from typing import Literal
 from flask import current_app
 from pydantic import BaseModel, Field, FilePath, SecretStr, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
-from sqlalchemy import make_url
 
 SETTINGS_CONFIG_KEY = "LEGATO_SETTINGS"
 
@@ -77,10 +76,10 @@ class Settings(BaseSettings):
     @field_validator("database_url")
     @classmethod
     def select_psycopg_driver(cls, database_url: str) -> str:
-        url = make_url(database_url)
-        if url.get_backend_name() not in ("postgres", "postgresql"):
-            raise ValueError(f"expected a postgresql:// URL, got the scheme {url.drivername!r}")
-        return url.set(drivername="postgresql+psycopg").render_as_string(hide_password=False)
+        scheme, _, address = database_url.partition("://")
+        if scheme not in ("postgres", "postgresql", "postgresql+psycopg"):
+            raise ValueError("expected a URL that starts with postgresql://")
+        return f"postgresql+psycopg://{address}"
 
     @field_validator("media_directory")
     @classmethod

@@ -25,7 +25,14 @@ class Drive(Synced, Base):
             "owner_id",
             "started_at",
             "id",
-            postgresql_include=["distance_m", "flow_score", "source", "is_leaderboard_eligible"],
+            postgresql_include=[
+                "audience",
+                "car_id",
+                "distance_m",
+                "flow_score",
+                "source",
+                "is_leaderboard_eligible",
+            ],
             postgresql_where=IS_SHARED,
         ),
         Index(

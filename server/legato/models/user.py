@@ -11,7 +11,11 @@ from legato.models.enums import Audience
 class User(Base):
     __tablename__ = "users"
     __table_args__ = (
-        Index("ix_users_suspended", "id", postgresql_where=text("suspended_at IS NOT NULL")),
+        Index(
+            "ix_users_unlisted",
+            "id",
+            postgresql_where=text("suspended_at IS NOT NULL OR nickname IS NULL"),
+        ),
     )
 
     id: Mapped[UuidPrimaryKey]

@@ -1,4 +1,7 @@
-from flask_openapi3.models import FileStorage
+from typing import Annotated
+
+from pydantic import InstanceOf, WithJsonSchema
+from werkzeug.datastructures import FileStorage
 
 from legato.models.enums import MediaKind
 from legato.schemas.base import QuerySchema, Schema
@@ -6,7 +9,7 @@ from legato.schemas.base import QuerySchema, Schema
 
 class MediaUpload(QuerySchema):
     kind: MediaKind
-    file: FileStorage
+    file: Annotated[InstanceOf[FileStorage], WithJsonSchema({"type": "string", "format": "binary"})]
 
 
 class Media(Schema):

@@ -10,6 +10,7 @@ from legato.services.media.references import release_media, resolve_media_url
 from legato.services.moderation.blocked_terms import reject_blocked_terms
 from legato.services.representations import serialize_drive
 from legato.services.revisions import allocate_revision
+from legato.services.social.leaderboard_totals import invalidate_leaderboard_total
 from legato.services.synced_entities import (
     apply_changes,
     find_own_entity,
@@ -41,6 +42,7 @@ def create_drive(owner_id: UUID, drive_id: UUID, body: schemas.DriveCreate) -> s
         **body.model_dump(by_alias=False, exclude={"track_url", "moments"}),
     )
     insert_entity(drive)
+    invalidate_leaderboard_total(owner_id)
     if track_id is not None:
         enqueue_after_commit(CHECK_TRACK_TASK, str(drive_id))
     return serialize_drive(drive)
@@ -52,6 +54,8 @@ def update_drive(owner_id: UUID, drive_id: UUID, body: schemas.DriveUpdate) -> s
     check_title_and_car(owner_id, body)
     previous_audience = drive.audience
     apply_changes(drive, {**resolve_changes(drive, body), "revision": revision})
+    if drive.audience != previous_audience:
+        invalidate_leaderboard_total(owner_id)
     return serialize_drive(drive)
 
 
@@ -61,12 +65,12 @@ def delete_drive(owner_id: UUID, drive_id: UUID) -> None:
     if drive is not None:
         db.session.delete(drive)
         release_media(drive.track_id)
+        invalidate_leaderboard_total(owner_id)
     insert_tombstone(EntityType.DRIVE, owner_id, drive_id, revision)
 
 
 def check_title_and_car(owner_id: UUID, body: schemas.DriveCreate | schemas.DriveUpdate) -> None:
-    if body.title is not None:
-        reject_blocked_terms(body.title, field="title")
+    reject_blocked_terms(body.title, field="title")
     require_own_car(owner_id, body.car_id, "carId")
 
 

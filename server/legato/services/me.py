@@ -17,6 +17,7 @@ from legato.services.media.urls import get_image_url
 from legato.services.moderation.blocked_terms import contains_blocked_term, reject_blocked_terms
 from legato.services.representations import build_response
 from legato.services.revisions import lock_user
+from legato.services.social.follows import accept_all_follow_requests
 from legato.services.synced_entities import apply_changes
 
 
@@ -56,6 +57,8 @@ def update_me(user_id: UUID, body: MeUpdate) -> Me:
 
     if user.avatar_id != previous_avatar_id:
         release_media(previous_avatar_id)
+    if user.is_public and not was_public:
+        accept_all_follow_requests(user_id)
     return serialize_me(user)
 
 

@@ -30,10 +30,12 @@ def find_own_entity(model: type[EntityT], owner_id: UUID, entity_id: UUID) -> En
 def find_undeleted_entity(model: type[EntityT], owner_id: UUID, entity_id: UUID) -> EntityT | None:
     """Return None for an id that is free to create, and refuse a deleted one with 410."""
     entity = find_own_entity(model, owner_id, entity_id)
+    if entity is not None:
+        return entity
     entity_type = ENTITY_TYPES[model]
-    if entity is None and db.session.get(Tombstone, (owner_id, entity_type, entity_id)):
+    if db.session.get(Tombstone, (owner_id, entity_type, entity_id)) is not None:
         raise ApiError(ErrorCode.GONE, 410, f"The {entity_type} has been deleted.")
-    return entity
+    return None
 
 
 def get_undeleted_entity(model: type[EntityT], owner_id: UUID, entity_id: UUID) -> EntityT:

@@ -17,6 +17,7 @@ from legato.models.drive import Drive
 from legato.services.media.storage import FileVariant, get_file_path
 from legato.services.media.track_file import FixColumns, read_fix_columns
 from legato.services.revisions import lock_user
+from legato.services.social.leaderboard_totals import invalidate_leaderboard_total
 
 CHECK_TRACK_TASK = "drives.check_track"
 REENQUEUE_BATCH_SIZE = 500
@@ -47,6 +48,8 @@ def check_track(drive_id: UUID) -> None:
         .where(is_unchecked)
         .values(track_checked_at=get_utc_now(), is_leaderboard_eligible=is_plausible)
     )
+    if not is_plausible:
+        invalidate_leaderboard_total(drive.owner_id)
 
 
 def enqueue_unchecked_tracks() -> None:

@@ -61,3 +61,7 @@ def create_run(account: Account, road: Json, drive: Json, **fields: Any) -> Json
     body = {"runs": [build_run(drive["id"], **fields)]}
     response = account.client.put(f"/v1/roads/{road['id']}/runs", json=body)
     return dict(read_json(response)["runs"][0])
+
+
+def get_sync_page(account: Account, cursor: int | str = 0) -> Json:
+    return dict(read_json(account.client.get("/v1/sync", query_string={"cursor": cursor})))

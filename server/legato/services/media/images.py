@@ -35,9 +35,7 @@ def reencode_image(file: IO[bytes]) -> EncodedImage:
     except (OSError, SyntaxError, ValueError) as error:
         message = "The file is not a complete JPEG, PNG or WebP image."
         raise FieldError(ErrorCode.UNSUPPORTED_MEDIA_TYPE, "file", message, status=415) from error
-    encoded_image = encode_jpeg(image)
-    image.thumbnail((THUMBNAIL_SIDE_PX, THUMBNAIL_SIDE_PX))
-    return EncodedImage(encoded_image, encode_jpeg(image))
+    return EncodedImage(encode_jpeg(image), encode_jpeg(scale_down(image, THUMBNAIL_SIDE_PX)))
 
 
 def decode_image(file: IO[bytes]) -> Image.Image:
@@ -45,12 +43,22 @@ def decode_image(file: IO[bytes]) -> Image.Image:
     source = Image.open(file, formats=ACCEPTED_FORMATS)
     if source.width * source.height > MAX_MEGAPIXELS * 1_000_000:
         raise TooManyPixelsError
-    source.thumbnail((IMAGE_SIDE_PX, IMAGE_SIDE_PX))
-    upright = ImageOps.exif_transpose(source).convert("RGBA")
+    # Lets the JPEG decoder skip resolution that would be discarded.
+    source.draft(None, (IMAGE_SIDE_PX, IMAGE_SIDE_PX))
+    ImageOps.exif_transpose(source, in_place=True)
+    pixels = source if source.mode in ("RGB", "RGBA") else source.convert("RGBA")
+    upright = scale_down(pixels, IMAGE_SIDE_PX).convert("RGBA")
     # A new image carries none of the source's EXIF, XMP or comments.
     image = Image.new("RGB", upright.size, "white")
     image.paste(upright, mask=upright)
     return image
+
+
+def scale_down(image: Image.Image, max_side_px: int) -> Image.Image:
+    """`Image.thumbnail` would round the short side of a very thin image to zero."""
+    scale = min(1, max_side_px / max(image.size))
+    size = (max(1, round(image.width * scale)), max(1, round(image.height * scale)))
+    return image.resize(size, reducing_gap=2)
 
 
 def encode_jpeg(image: Image.Image) -> BytesIO:

@@ -1,5 +1,6 @@
 import os
 from functools import partial
+from threading import Lock
 from typing import IO
 from uuid import UUID, uuid4
 
@@ -20,10 +21,13 @@ MAX_FILE_MB = {MediaKind.IMAGE: 15, MediaKind.TRACK: 25}
 MULTIPART_OVERHEAD_BYTES = 16 * 1024
 MAX_UPLOAD_BODY_BYTES = max(MAX_FILE_MB.values()) * BYTES_PER_MB + MULTIPART_OVERHEAD_BYTES
 
+# A 50-megapixel image takes 400 MB to decode, so a process decodes one at a time.
+image_decoding_lock = Lock()
+
 
 def store_upload(owner_id: UUID, kind: MediaKind, file: IO[bytes]) -> schemas.Media:
     check_file_size(kind, file)
-    contents = run_blocking(partial(prepare_contents, kind, file))
+    contents = prepare_contents(kind, file)
 
     # Account deletion takes the same lock, so it either precedes the files or removes them.
     lock_user(owner_id)
@@ -47,7 +51,8 @@ def check_file_size(kind: MediaKind, file: IO[bytes]) -> None:
 
 def prepare_contents(kind: MediaKind, file: IO[bytes]) -> dict[FileVariant, IO[bytes]]:
     if kind is MediaKind.TRACK:
-        check_track_archive(file)
+        run_blocking(partial(check_track_archive, file))
         return {FileVariant.TRACK: file}
-    encoded = reencode_image(file)
+    with image_decoding_lock:
+        encoded = run_blocking(partial(reencode_image, file))
     return {FileVariant.IMAGE: encoded.image, FileVariant.THUMBNAIL: encoded.thumbnail}

@@ -1,0 +1,30 @@
+"""Binds Flask-SocketIO to the application."""
+
+from typing import Any
+
+from flask import Flask
+from socketio import RedisManager
+
+from legato.core.concurrency import is_gevent_active
+from legato.core.extensions import socketio
+from legato.core.flask_config import REDIS_OPTIONS
+from legato.core.settings import Settings
+
+# Clients send only their token and the id of the post that they have open.
+MAX_MESSAGE_BYTES = 16 * 1024
+
+
+def configure_socket_server(app: Flask, settings: Settings, allowed_origins: str | None) -> None:
+    options: dict[str, Any] = {
+        "async_mode": "gevent" if is_gevent_active() else "threading",
+        # Without HTTP long-polling, a load balancer needs no sticky sessions.
+        "transports": ["websocket"],
+        "cors_allowed_origins": allowed_origins,
+        "max_http_buffer_size": MAX_MESSAGE_BYTES,
+        "client_manager": (
+            RedisManager(settings.redis_url, redis_options=REDIS_OPTIONS)
+            if settings.redis_url
+            else None
+        ),
+    }
+    socketio.init_app(app, **options)
