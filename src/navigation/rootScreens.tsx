@@ -1,5 +1,8 @@
+import { DriveDetailScreen } from '../screens/drives/DriveDetailScreen';
+import { DriveMapScreen } from '../screens/drives/DriveMapScreen';
 import { LocationAccessScreen } from '../screens/record/LocationAccessScreen';
 import { RecordingScreen } from '../screens/record/RecordingScreen';
+import { PaywallScreen } from '../screens/pro/PaywallScreen';
 import { Stack } from './stack';
 
 /** Registered in the root stack only, so they cover the tab bar. */
@@ -13,6 +16,22 @@ export const rootScreens = (
     <Stack.Screen
       name="LocationAccess"
       component={LocationAccessScreen}
+      options={{ animation: 'slide_from_bottom' }}
+    />
+    {/* A back swipe from anywhere would compete with scrubbing the charts and panning the map. */}
+    <Stack.Screen
+      name="DriveDetail"
+      component={DriveDetailScreen}
+      options={{ fullScreenGestureEnabled: false }}
+    />
+    <Stack.Screen
+      name="DriveMap"
+      component={DriveMapScreen}
+      options={{ animation: 'fade', fullScreenGestureEnabled: false }}
+    />
+    <Stack.Screen
+      name="Paywall"
+      component={PaywallScreen}
       options={{ animation: 'slide_from_bottom' }}
     />
   </Stack.Group>

@@ -2,7 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type TabRoutes = {
-  RecordTab: undefined;
+  RecordTab: NavigatorScreenParams<{ Record: undefined }> | undefined;
   FeedTab: undefined;
   RoadsTab: undefined;
   GarageTab: undefined;
@@ -39,8 +39,9 @@ export type AppRoutes = {
   Recording: undefined;
   LocationAccess: undefined;
   DriveDetail: { driveId: string; isNew?: boolean };
+  DriveMap: { driveId: string };
   Post: { driveId: string };
-  Comments: { driveId: string };
+  Comments: { driveId: string; isComposing?: boolean };
   CarForm: { carId: string } | undefined;
   RoadDrivePicker: undefined;
   NewRoad: { driveId: string };

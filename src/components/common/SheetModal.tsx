@@ -4,11 +4,12 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { type ReactNode, useCallback, useEffect, useLayoutEffect, useRef } from 'react';
+import { type ReactNode, useCallback, useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, Platform, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { ForcedTheme, useTheme } from '../../theme/ThemeProvider';
 import { radii, spacing } from '../../theme/tokens';
@@ -51,14 +52,7 @@ export function SheetModal({
     return () => modal?.dismiss();
   }, []);
 
-  useEffect(() => {
-    if (Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      requestClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [requestClose]);
+  useHardwareBack(onCloseRequest);
 
   const renderBackdrop = useCallback(
     (props: BottomSheetBackdropProps) => (

@@ -1,0 +1,44 @@
+import { createProjection } from './routeProjection';
+
+const FRAME = { width: 100, height: 100, padding: 10 };
+
+test('a northbound route runs up the middle of the frame, inside the padding', () => {
+  const route = [
+    { lat: 47, lon: 11 },
+    { lat: 48, lon: 11 },
+  ];
+
+  expect(route.map(createProjection(route, FRAME))).toEqual([
+    { x: 50, y: 90 },
+    { x: 50, y: 10 },
+  ]);
+});
+
+test('a route east across the antimeridian runs from left to right', () => {
+  const route = [
+    { lat: 0, lon: 179.5 },
+    { lat: 0, lon: -179.5 },
+  ];
+
+  expect(route.map(createProjection(route, FRAME))).toEqual([
+    { x: 10, y: 50 },
+    { x: 90, y: 50 },
+  ]);
+});
+
+test('a single position is centred', () => {
+  const coordinate = { lat: 47, lon: 11 };
+
+  expect(createProjection([coordinate], FRAME)(coordinate)).toEqual({ x: 50, y: 50 });
+});
+
+test('a degree of longitude is half as wide as a degree of latitude at 60° north', () => {
+  const route = [
+    { lat: 60, lon: 0 },
+    { lat: 61, lon: 1 },
+  ];
+
+  const [start, end] = route.map(createProjection(route, FRAME));
+
+  expect((end.x - start.x) / (start.y - end.y)).toBeCloseTo(0.5);
+});
