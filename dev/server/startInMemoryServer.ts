@@ -9,6 +9,7 @@ import { createExpressApp } from './createExpressApp';
 import { FaultInjector, type ReceivedRequest } from './faults';
 import type { OperationId } from './handlerTypes';
 import { requireValue } from './HttpError';
+import { attachSocketEndpoint, type ScriptedEvent, type SocketEndpoint } from './social/socketEndpoint';
 import { addUser, createServerState, type ServerState, type StoredUser } from './state';
 
 interface ServerOptions {
@@ -16,11 +17,13 @@ interface ServerOptions {
   port?: number;
   getTimeMs?(): number;
   onCode?(email: string, code: string): void;
+  socketScript?: readonly ScriptedEvent[];
 }
 
 export interface InMemoryServer extends Pick<FaultInjector, 'failRequests' | 'holdRequests'> {
   url: string;
   state: ServerState;
+  sockets: SocketEndpoint;
   /** The requests received so far, of one operation or of all, oldest first. */
   listRequests(operationId?: OperationId): ReceivedRequest[];
   /** Adds an account that has finished onboarding. Its default address is nickname@example.com. */
@@ -48,11 +51,13 @@ export async function startInMemoryServer(options: ServerOptions = {}): Promise<
   const app = createExpressApp({ state, faults, onRequest: (request) => requests.push(request) });
   // An idle connection that the server closes can fail a client's next request.
   const httpServer = createServer({ keepAliveTimeout: 0 }, app);
+  const sockets = attachSocketEndpoint(httpServer, state, options.socketScript);
   const port = await listenOnPort(httpServer, options.port, options.host);
 
   return {
     url: `http://127.0.0.1:${port}`,
     state,
+    sockets,
     failRequests: faults.failRequests,
     holdRequests: faults.holdRequests,
     getMailedCode: (email) => requireValue(codesByEmail.get(email)),
@@ -70,6 +75,7 @@ export async function startInMemoryServer(options: ServerOptions = {}): Promise<
     revokeSessions: () => void state.sessions.splice(0),
 
     async close() {
+      sockets.close();
       const closed = new Promise((resolve) => httpServer.close(resolve));
       httpServer.closeAllConnections();
       await closed;

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Me, Schemas } from '../../src/api/types';
+import { createSocialState, type SocialState } from './social/socialState';
 
 export interface StoredUser {
   me: Me;
@@ -28,6 +29,7 @@ export interface ServerState {
   receipts: Map<string, string>;
   /** While true, receipts are reported as pending. */
   isStoreSlow: boolean;
+  social: SocialState;
   mediaDirectory: string;
   /** How many changes a sync page holds. */
   syncPageSize: number;
@@ -45,6 +47,7 @@ export function createServerState(options: StateOptions): ServerState {
     challenges: new Map(),
     receipts: new Map(),
     isStoreSlow: false,
+    social: createSocialState(),
     syncPageSize: 100,
   };
 }

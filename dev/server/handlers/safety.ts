@@ -2,7 +2,9 @@ import type { Handlers } from '../handlerTypes';
 
 export const safetyHandlers = {
   // There is no moderator here. Tests read a report from `listRequests('createReport')`.
-  createReport: () => undefined,
+  createReport({ state, user, body }) {
+    state.social.reports.push({ reporterId: user.me.id, targetId: body.targetId });
+  },
 
   getExport: ({ user }) => ({
     user: user.me,

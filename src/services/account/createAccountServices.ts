@@ -8,6 +8,11 @@ import { createOutbox, type Outbox } from '../outbox/outbox';
 import { type AvatarService, createAvatarService } from '../photos/avatarService';
 import { type CarPhotoService, createCarPhotoService } from '../photos/carPhotoService';
 import { RecordingService } from '../recording/RecordingService';
+import {
+  createSubscriptionService,
+  type SubscriptionService,
+} from '../subscription/subscriptionService';
+import { createSocialServices, type SocialServices } from '../social/createSocialServices';
 import { createSyncService, type SyncService } from '../sync/syncService';
 import { type AccountScope, createAccountScope } from './accountScope';
 import { createProfileService, type ProfileService } from './profileService';
@@ -23,7 +28,9 @@ export interface AccountServices extends AccountScope {
   outbox: Outbox;
   carPhotos: CarPhotoService;
   avatar: AvatarService;
+  subscription: SubscriptionService;
   recording: RecordingService;
+  social: SocialServices;
 }
 
 export function createAccountServices(device: DeviceServices, me: Me): AccountServices {
@@ -46,7 +53,9 @@ export function createAccountServices(device: DeviceServices, me: Me): AccountSe
     sync,
     outbox,
     recording: new RecordingService(scope, drives),
+    social: createSocialServices(scope, outbox),
     carPhotos: createCarPhotoService(scope, cars, outbox),
+    subscription: createSubscriptionService(scope, profile, outbox),
     avatar: createAvatarService(scope, profile, outbox),
   };
 }
