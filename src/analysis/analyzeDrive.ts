@@ -1,6 +1,6 @@
 import { findMoments } from './events/findMoments';
 import { buildGpsTrack } from './fixes/buildGpsTrack';
-import { computeMotionCoverage, computeSpeedCoverage } from './motion/coverage';
+import { computeSpeedCoverage, createMotionCoverage } from './motion/coverage';
 import { estimateAcceleration } from './motion/estimateAcceleration';
 import { buildRoutes } from './route/buildRoutes';
 import type { Recording } from './samples';
@@ -50,7 +50,7 @@ export async function analyzeDrive(
   for (const signal of signals)
     track.acceleration.push(...(await buildSegments(signal, yieldControl)));
 
-  const motionCoverage = computeMotionCoverage(track);
+  const motionCoverage = createMotionCoverage(track)(-Infinity, Infinity);
   const speedReason = hasSpeedData ? null : 'noSpeedData';
   const unscoredReason: UnscoredReason | null = isTooShortToScore(statistics)
     ? 'tooShort'

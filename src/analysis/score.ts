@@ -29,7 +29,10 @@ export function isBrakingOnly(drive: Pick<DriveSummary, 'flowScore' | 'motionCov
 }
 
 /** Returns null when the category was not measured or `movingTimeS` is 0. */
-export function computePointsPerHour(pointsLost: number | null, movingTimeS: number) {
+export function computePointsPerHour(
+  pointsLost: number | null,
+  movingTimeS: number,
+): number | null {
   if (pointsLost === null || movingTimeS <= 0) return null;
   return (pointsLost * SECONDS_PER_HOUR) / movingTimeS;
 }

@@ -14,20 +14,23 @@ export function getSegmentEndT({ startT, intervalMs, accX }: AccelerationSegment
   return startT + intervalMs * accX.length;
 }
 
-/**
- * The share of the moving time from `startT` to `endT` that was measured by the motion sensors.
- * GPS gaps are left out, because nothing in them is scored.
- */
-export function computeMotionCoverage(track: Track, startT = -Infinity, endT = Infinity): number {
+/** The share of the moving time from `startT` to `endT` that the motion sensors measured. */
+export type MotionCoverage = (startT: number, endT: number) => number;
+
+/** GPS gaps are left out of the share, because nothing in them is scored. */
+export function createMotionCoverage(track: Track): MotionCoverage {
   const { t } = track.fixes;
   const timesS = computeMovingTimesS(track);
   track.gapIndices.forEach((index) => (timesS[index] = 0));
-  timesS.fill(0, 0, countBelow(t, startT)).fill(0, countBelow(t, endT) + 1);
   const isFromMotion = new Uint8Array(t.length);
   for (const segment of track.acceleration) {
     if (segment.source !== 'motion') continue;
-    isFromMotion.fill(1, countBelow(t, segment.startT), countBelow(t, getSegmentEndT(segment)));
+    isFromMotion.fill(1, countBelow(t, segment.startT), countBelow(t, getSegmentEndT(segment) + 1));
   }
-  const motionTimeS = sumTimesS(timesS, (index) => isFromMotion[index] === 1);
-  return roundTo(motionTimeS / sumTimesS(timesS) || 0, 3);
+  return (startT, endT) => {
+    const start = countBelow(t, startT);
+    const rangeTimesS = timesS.subarray(start, countBelow(t, endT) + 1);
+    const motionTimeS = sumTimesS(rangeTimesS, (index) => isFromMotion[start + index] === 1);
+    return roundTo(motionTimeS / sumTimesS(rangeTimesS) || 0, 3);
+  };
 }

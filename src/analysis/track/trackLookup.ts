@@ -40,20 +40,25 @@ export function getSpeedAtTimeMs({ fixes }: GpsTrack, t: number): number {
   return interpolateAt(fixes.speedMs, findFractionalIndex(fixes.t, t));
 }
 
+/** The car can stand at one distance for many fixes: a range starts at the last, and ends at the first. */
+function findRangeIndices({ fixes: { distanceM } }: GpsTrack, { startM, endM }: DistanceRange) {
+  let startIndex = findFractionalIndex(distanceM, startM);
+  while (distanceM[Math.floor(startIndex) + 1] <= startM) startIndex++;
+  return { startIndex, endIndex: Math.max(startIndex, findFractionalIndex(distanceM, endM)) };
+}
+
 /** The fixes of `range`, including the nearest one outside each end. */
-export function getEnclosingFixRange({ fixes }: GpsTrack, range: DistanceRange): IndexRange {
-  return {
-    start: Math.floor(findFractionalIndex(fixes.distanceM, range.startM)),
-    end: Math.ceil(findFractionalIndex(fixes.distanceM, range.endM)) + 1,
-  };
+export function getEnclosingFixRange(track: GpsTrack, range: DistanceRange): IndexRange {
+  const { startIndex, endIndex } = findRangeIndices(track, range);
+  return { start: Math.floor(startIndex), end: Math.ceil(endIndex) + 1 };
 }
 
 /** The line that the car drove over `range`, with interpolated ends. `track` must have a fix. */
 export function sliceTrackLine(track: GpsTrack, range: DistanceRange): Coordinate[] {
-  const { start, end } = getEnclosingFixRange(track, range);
+  const { startIndex, endIndex } = findRangeIndices(track, range);
   return [
-    getCoordinateAtDistance(track, range.startM),
-    ...getFixCoordinates(track, { start: start + 1, end: end - 1 }),
-    getCoordinateAtDistance(track, range.endM),
+    getCoordinateAtIndex(track, startIndex),
+    ...getFixCoordinates(track, { start: Math.floor(startIndex) + 1, end: Math.ceil(endIndex) }),
+    getCoordinateAtIndex(track, endIndex),
   ];
 }
