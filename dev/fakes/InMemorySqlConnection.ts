@@ -43,7 +43,7 @@ export class InMemorySqlConnection implements SqlConnection {
     });
   }
 
-  /** Returns the database file. sql.js reopens the connection, which rolls back a transaction. */
+  /** Returns the database file. No transaction may be open. sql.js resets the pragmas. */
   exportBytes(): Uint8Array {
     const foreignKeysSetting = this.database.exec('PRAGMA foreign_keys')[0].values[0][0];
     const bytes = this.database.export();
@@ -53,6 +53,7 @@ export class InMemorySqlConnection implements SqlConnection {
 
   /** Simulates the end of the process: later calls never settle. Returns the committed data. */
   terminate(): Uint8Array {
+    if (this.isInTransaction) this.database.exec('ROLLBACK');
     const bytes = this.exportBytes();
     this.isTerminated = true;
     this.database.close();

@@ -1,4 +1,5 @@
 import { getMotionSample, type Recording } from '../../src/analysis/samples';
+import { getDatabase } from '../../src/db/database';
 import type { FakeDevice } from './assembleFakeDevice';
 
 export interface ReplayOptions {
@@ -13,7 +14,7 @@ export interface ReplayOptions {
  * now, and moves the clock along with it. Intervals between samples are unchanged.
  */
 export async function replayRecording(
-  device: Pick<FakeDevice, 'clock' | 'location' | 'motion'>,
+  device: Pick<FakeDevice, 'clock' | 'location' | 'motion' | 'sql'>,
   { startedAt, endedAt, fixes, motion }: Recording,
   { speedFactor, signal, onProgress }: ReplayOptions = {},
 ): Promise<void> {
@@ -38,6 +39,8 @@ export async function replayRecording(
     deliverMotionUntil(fix.t);
     advanceClockTo(fix.t + shiftMs);
     await device.location.deliverFixes([{ ...fix, t: fix.t + shiftMs }]);
+    // A phone has a second between fixes to finish its commits; here a read queues behind them.
+    await getDatabase(device.sql).selectRows('SELECT 1');
     onProgress?.((fix.t - startedAt) / Math.max(1, endedAt - startedAt));
   }
   deliverMotionUntil(Infinity);

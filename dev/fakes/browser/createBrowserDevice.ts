@@ -69,7 +69,6 @@ export async function createBrowserDevice(apiUrl: string): Promise<BrowserDevice
   device.clock.offsetMs = snapshot?.clockOffsetMs ?? 0;
 
   const saveSnapshot = async () => {
-    // Exporting the database would roll an open transaction back.
     while (device.sql.isInTransaction) await new Promise((resolve) => setTimeout(resolve));
     snapshots.set(SNAPSHOT_KEY, {
       databaseBytes: device.sql.exportBytes(),

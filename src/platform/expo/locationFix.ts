@@ -18,9 +18,12 @@ export function toLocationFix({ timestamp, coords }: LocationObject): LocationFi
 
 type Measurements = Pick<LocationFix, 'altM' | 'speedMs' | 'headingDeg'>;
 
+function dropNegative(value: number | null): number | null {
+  return value !== null && value >= 0 ? value : null;
+}
+
 /** Core Location marks a missing value, or its accuracy, with a negative number. */
 function readIosMeasurements(coords: LocationObject['coords']): Measurements {
-  const dropNegative = (value: number | null) => (value !== null && value >= 0 ? value : null);
   return {
     altM: dropNegative(coords.altitudeAccuracy) === null ? null : coords.altitude,
     speedMs: dropNegative(coords.speed),
@@ -35,7 +38,7 @@ function readIosMeasurements(coords: LocationObject['coords']): Measurements {
 function readAndroidMeasurements(coords: LocationObject['coords']): Measurements {
   return {
     altM: coords.altitude === 0 ? null : coords.altitude,
-    speedMs: coords.speed,
+    speedMs: dropNegative(coords.speed),
     headingDeg: coords.heading === 0 ? null : coords.heading,
   };
 }
