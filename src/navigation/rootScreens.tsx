@@ -3,6 +3,7 @@ import { DriveMapScreen } from '../screens/drives/DriveMapScreen';
 import { LocationAccessScreen } from '../screens/record/LocationAccessScreen';
 import { RecordingScreen } from '../screens/record/RecordingScreen';
 import { PaywallScreen } from '../screens/pro/PaywallScreen';
+import { CarFormScreen } from '../screens/garage/CarFormScreen';
 import { Stack } from './stack';
 
 /** Registered in the root stack only, so they cover the tab bar. */
@@ -32,6 +33,11 @@ export const rootScreens = (
     <Stack.Screen
       name="Paywall"
       component={PaywallScreen}
+      options={{ animation: 'slide_from_bottom' }}
+    />
+    <Stack.Screen
+      name="CarForm"
+      component={CarFormScreen}
       options={{ animation: 'slide_from_bottom' }}
     />
   </Stack.Group>

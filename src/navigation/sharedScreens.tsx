@@ -2,6 +2,7 @@ import { DriveListScreen } from '../screens/drives/DriveListScreen';
 import { InsightsScreen } from '../screens/insights/InsightsScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { SubscriptionScreen } from '../screens/pro/SubscriptionScreen';
+import { CompareCarsScreen } from '../screens/garage/CompareCarsScreen';
 import { Stack } from './stack';
 
 /**
@@ -13,5 +14,6 @@ export const sharedScreens = (
     <Stack.Screen name="Insights" component={InsightsScreen} />
     <Stack.Screen name="Settings" component={SettingsScreen} />
     <Stack.Screen name="Subscription" component={SubscriptionScreen} />
+    <Stack.Screen name="CompareCars" component={CompareCarsScreen} />
   </Stack.Group>
 );

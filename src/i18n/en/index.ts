@@ -1,5 +1,6 @@
 import { drives } from './drives';
 import { insights } from './insights';
+import { garage } from './garage';
 import { common } from './common';
 import { app } from './app';
 import { auth } from './auth';
@@ -11,6 +12,7 @@ import { record } from './record';
 
 export const en = {
   common,
+  garage,
   drives,
   insights,
   app,

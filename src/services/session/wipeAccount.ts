@@ -18,6 +18,7 @@ export async function wipeAccount(device: DeviceServices, accountId: string): Pr
   const { documentDirectory, cacheDirectory } = getAccountDirectories(accountId);
   await device.files.deletePath(documentDirectory);
   await device.files.deletePath(cacheDirectory);
+  await device.photos.clearImageCache();
 
   await removeTokens(device.secureStorage, accountId);
   await accounts.deleteAccount(accountId);
