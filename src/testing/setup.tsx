@@ -23,9 +23,22 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
+// A sheet's position and scrolling need native layout. Its modal state and portal stay real.
+jest.mock('@gorhom/bottom-sheet/lib/commonjs/components/bottomSheet', () => ({
+  __esModule: true,
+  default: ({ children }: { children: unknown }) => children,
+}));
+jest.mock('@gorhom/bottom-sheet/lib/commonjs/components/bottomSheetScrollable', () => ({
+  BottomSheetScrollView: jest.requireActual('react-native').ScrollView,
+}));
+
 const consoleMessages: string[] = [];
 
 beforeEach(() => {
+  // The services are real and update React whenever SQLite or HTTP answers, so tests wait for the
+  // screen to change, as a user does, and React schedules updates as it does on a phone.
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+
   for (const method of ['warn', 'error'] as const) {
     jest.spyOn(console, method).mockImplementation((...parts: unknown[]) => {
       consoleMessages.push(format(...parts));

@@ -1,0 +1,23 @@
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { type ReactNode, useEffect } from 'react';
+
+import { useSession } from '../hooks/useSession';
+import { StorageFailureScreen } from '../screens/app/StorageFailureScreen';
+import { SignInScreen } from '../screens/auth/SignInScreen';
+import { SuspendedScreen } from '../screens/settings/SuspendedScreen';
+import { SignedInNavigator } from './SignedInNavigator';
+
+export function RootNavigator(): ReactNode {
+  const { status, me } = useSession();
+  const isRestoring = status === 'restoring';
+
+  useEffect(() => {
+    if (!isRestoring) hideSplashScreen();
+  }, [isRestoring]);
+
+  if (isRestoring) return null;
+  if (status === 'failed') return <StorageFailureScreen />;
+  if (!me) return <SignInScreen />;
+  if (me.suspensionReason !== null) return <SuspendedScreen reason={me.suspensionReason} />;
+  return <SignedInNavigator />;
+}

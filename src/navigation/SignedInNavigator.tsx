@@ -1,0 +1,16 @@
+import type { ReactNode } from 'react';
+
+import { rootScreens } from './rootScreens';
+import { sharedScreens } from './sharedScreens';
+import { Stack, STACK_OPTIONS } from './stack';
+import { TabNavigator } from './TabNavigator';
+
+export function SignedInNavigator(): ReactNode {
+  return (
+    <Stack.Navigator screenOptions={STACK_OPTIONS}>
+      <Stack.Screen name="Tabs" component={TabNavigator} />
+      {rootScreens}
+      {sharedScreens}
+    </Stack.Navigator>
+  );
+}
