@@ -12,7 +12,11 @@ const MAX_MANOEUVRE_FIX_COUNT = 10;
 export function findDrivingRange(speedsMs: Float64Array, steps: Steps): IndexRange {
   const hasDriven = speedsMs.some((speedMs) => speedMs >= MIN_DRIVING_SPEED_MS);
   const minSpeedMs = hasDriven ? MIN_DRIVING_SPEED_MS : MIN_MOVING_SPEED_MS;
-  const isDriving = (speedMs: number) => speedMs >= minSpeedMs;
+  // A lone fix beyond a gap is usually a cached position from an earlier trip.
+  const isLone = (index: number) =>
+    (index === 0 || steps.isGap(index)) &&
+    (index === speedsMs.length - 1 || steps.isGap(index + 1));
+  const isDriving = (speedMs: number, index: number) => speedMs >= minSpeedMs && !isLone(index);
   let first = speedsMs.findIndex(isDriving);
   if (first === -1) return { start: 0, end: Math.min(1, speedsMs.length) };
   let last = speedsMs.findLastIndex(isDriving);

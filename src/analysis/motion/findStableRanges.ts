@@ -10,8 +10,9 @@ import {
   SLOW_RATE_HZ,
   type PlanarSignal,
   type SpatialSignal,
+  type Vector3,
 } from './signals';
-import { computeAngleRad, computeMeanVector } from './vectors';
+import { addScaled, computeAngleRad, computeDot, computeMeanVector, normalize } from './vectors';
 
 const TILT_WINDOW = 5 * SLOW_RATE_HZ;
 /** The tilt allowed beyond what the car's own acceleration, as GPS measures it, explains. */
@@ -19,17 +20,25 @@ const MAX_UNEXPLAINED_TILT_RAD = 15 * RADIANS_PER_DEGREE;
 const MAX_TILT_WITHOUT_GPS_RAD = 35 * RADIANS_PER_DEGREE;
 /** A car turns at up to 0.8 rad/s; a hand turns a phone faster. */
 const MAX_ROTATION_RATE_RAD_PER_S = 1;
+const MIN_VERTICAL_MS2 = 0.75 * GRAVITY_MS2;
 const HANDLING_MARGIN = 2 * SLOW_RATE_HZ;
 const MIN_STABLE_LENGTH = 10 * SLOW_RATE_HZ;
+
+/** Driving leaves the vertical component at 1 g, whereas tipping the phone briefly reduces it. */
+function hasLowVerticalComponent(acceleration: SpatialSignal, index: number, up: Vector3): boolean {
+  const mean = computeMeanVector(acceleration, Math.max(0, index - 1), index + 1);
+  return computeDot(mean, up) < MIN_VERTICAL_MS2;
+}
 
 /** Compares the mean direction of the 5 s before `index` with that of the 5 s after it. */
 function hasTilted(acceleration: SpatialSignal, gps: PlanarSignal, index: number): boolean {
   const start = Math.max(0, index - TILT_WINDOW);
   const end = Math.min(gps.x.length, index + TILT_WINDOW);
-  const tiltRad = computeAngleRad(
-    computeMeanVector(acceleration, start, index),
-    computeMeanVector(acceleration, index, end),
-  );
+  const before = computeMeanVector(acceleration, start, index);
+  const after = computeMeanVector(acceleration, index, end);
+  if (hasLowVerticalComponent(acceleration, index, normalize(addScaled(before, 1, after))))
+    return true;
+  const tiltRad = computeAngleRad(before, after);
   if (!(tiltRad > MAX_UNEXPLAINED_TILT_RAD)) return false;
   const gpsChangeMs2 = Math.hypot(
     computeMean(gps.x, index, end) - computeMean(gps.x, start, index),

@@ -25,6 +25,8 @@ import { extractManoeuvres, fitYaw, rotateByYaw, type YawFit } from './yaw';
 const MIN_CORRELATION = 0.5;
 /** When neither sensor shows more than this, they agree although they cannot correlate. */
 const MAX_CALM_RMS_MS2 = 0.45;
+/** Below a working sensor's own noise. */
+const MIN_LIVE_RMS_MS2 = 0.001;
 const MAX_GPS_EXCESS_MS2 = 2.5;
 const GPS_ERROR_MARGIN = 2 * SLOW_RATE_HZ;
 const BIAS_SIGMA = 4 * SLOW_RATE_HZ;
@@ -103,7 +105,8 @@ export function toVehicleFrame(device: SpatialSignal, gps: PlanarSignal): Planar
   const fit = fitVehicleFrame(device, gps);
   if (!fit) return null;
   const isCalm = Math.max(fit.gpsRmsMs2, fit.deviceRmsMs2) < MAX_CALM_RMS_MS2;
-  if (fit.correlation < MIN_CORRELATION && !isCalm) return null;
+  const isFrozen = fit.deviceRmsMs2 < MIN_LIVE_RMS_MS2 && fit.gpsRmsMs2 >= MIN_LIVE_RMS_MS2;
+  if (isFrozen || (fit.correlation < MIN_CORRELATION && !isCalm)) return null;
   const rotated = rotateByYaw(projectHorizontally(device, fit.axes), fit, SLOW_FACTOR);
   const x = removeBias(rotated.x, fit.slowGps.x);
   // The bias is NaN throughout when too little GPS remains to estimate it.

@@ -8,7 +8,7 @@ import { findTopSpeed } from './topSpeed';
 import { measureTurns, type Turns } from './turns';
 
 const MAX_TWIST_INDEX = 999;
-const MIN_SCORED_DISTANCE_M = 500;
+export const MIN_SCORED_DISTANCE_M = 500;
 const MIN_SCORED_TIME_S = 60;
 const TURN_CHUNK_FIX_COUNT = 1500;
 

@@ -6,7 +6,7 @@ import type { GpsTrack, Moment, Track } from '../types';
 import { GRAVITY_MS2, KMH_PER_MS } from '../units';
 import { getFixCoordinate, getTrackLengthM } from './trackLookup';
 
-const TRACE_RADIUS_MS = 5000;
+export const TRACE_RADIUS_MS = 5000;
 /** Each profile bucket contributes its extremes of speed and altitude. */
 const EXTREMES_PER_BUCKET = 4;
 /** The force plot's points are shared by these four directions. */
