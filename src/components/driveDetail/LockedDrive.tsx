@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useDriveEditor } from '../../hooks/useDriveEditor';
-import { useEntitlements } from '../../hooks/useEntitlements';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { Drive } from '../../models/drive';
+import { FREE_DRIVE_HISTORY_LIMIT } from '../../services/entitlements/entitlements';
 import { spacing } from '../../theme/tokens';
 import { EmptyView } from '../common/EmptyView';
 import { InlineMessage } from '../common/InlineMessage';
@@ -22,7 +22,6 @@ export function LockedDrive({ drive }: { drive: Drive }): ReactNode {
   const { t } = useTranslation();
   const format = useFormatters();
   const navigation = useNavigation();
-  const { driveHistoryLimit } = useEntitlements();
   const saveChanges = useDriveEditor(drive.id);
   const [isDeleteOpen, setIsDeleteOpen] = useState(false);
   const isPrivate = drive.audience === 'private';
@@ -39,7 +38,7 @@ export function LockedDrive({ drive }: { drive: Drive }): ReactNode {
       <EmptyView
         icon="lock-closed"
         title={t('drives.locked.title')}
-        message={t('drives.locked.message', { limit: driveHistoryLimit ?? 0 })}
+        message={t('drives.locked.message', { limit: FREE_DRIVE_HISTORY_LIMIT })}
         action={{ label: t('drives.locked.action'), onPress: () => navigation.navigate('Paywall') }}
       />
       <View style={styles.management}>
