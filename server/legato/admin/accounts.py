@@ -31,7 +31,7 @@ def show_account(user_id: UUID) -> str:
 
 @blueprint.post("/<uuid:user_id>")
 def suspend_account(user_id: UUID) -> Response | str:
-    form = SuspensionForm()
+    form = SuspensionForm(request.form)
     if not form.validate():
         return render_account(user_id, form)
     actions.suspend_user(get_current_moderator(), user_id, form.reason.data or "")

@@ -1,4 +1,5 @@
-from flask_wtf import FlaskForm
+"""The pages' forms. The blueprint checks the CSRF token of every POST before a form is read."""
+
 from wtforms import Field, Form, PasswordField, SearchField, StringField, TextAreaField
 from wtforms.validators import DataRequired, InputRequired, Length, StopValidation, ValidationError
 
@@ -18,7 +19,7 @@ def strip_text(value: str | None) -> str:
     return (value or "").strip()
 
 
-class SignInForm(FlaskForm):
+class SignInForm(Form):
     username = StringField(
         "Username", [DataRequired(), require_storable_text], filters=[strip_text]
     )
@@ -29,7 +30,7 @@ class AccountSearchForm(Form):
     query = SearchField("Nickname or email address", [DataRequired(), require_storable_text])
 
 
-class SuspensionForm(FlaskForm):
+class SuspensionForm(Form):
     reason = TextAreaField(
         "Reason",
         [DataRequired("Enter a reason."), Length(max=MAX_REASON_LENGTH), require_storable_text],
@@ -38,7 +39,7 @@ class SuspensionForm(FlaskForm):
     )
 
 
-class BlockedTermsForm(FlaskForm):
+class BlockedTermsForm(Form):
     terms = TextAreaField(
         "Terms, one per line",
         [DataRequired("Enter at least one term."), require_storable_text],

@@ -43,9 +43,10 @@ def get_username_key() -> str:
 @limiter.limit(get_sign_in_limit, key_func=get_remote_address, methods=["POST"])
 @limiter.limit(get_sign_in_limit, key_func=get_username_key, methods=["POST"])
 def sign_in() -> Response | str:
-    form = SignInForm()
-    if form.validate_on_submit():
-        moderator = moderators.authenticate_moderator(form.username.data, form.password.data)
+    form = SignInForm(request.form)
+    if request.method == "POST" and form.validate():
+        username, password = form.username.data or "", form.password.data or ""
+        moderator = moderators.authenticate_moderator(username, password)
         if moderator is not None:
             session.clear()
             session[SESSION_KEY] = moderator.session_key

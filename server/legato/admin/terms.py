@@ -20,7 +20,7 @@ def show_terms() -> str:
 
 @blueprint.post("")
 def add_terms() -> Response | str:
-    form = BlockedTermsForm()
+    form = BlockedTermsForm(request.form)
     if not form.validate():
         return render_terms(form)
     added_count = actions.add_blocked_terms(get_current_moderator(), form.get_terms())

@@ -5,7 +5,16 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Executable, Select, SQLColumnExpression, bindparam, func, select, tuple_
+from sqlalchemy import (
+    BindParameter,
+    Executable,
+    Select,
+    SQLColumnExpression,
+    bindparam,
+    func,
+    select,
+    tuple_,
+)
 
 from legato.core.extensions import db
 from legato.core.pagination import InvalidCursorError, Keyset, decode_cursor, encode_cursor
@@ -23,7 +32,7 @@ from legato.services.me import get_me
 from legato.services.media.urls import URL_PREFIXES
 
 PAGE_SIZE = 2000
-USER_ID = bindparam("exported_user_id")
+USER_ID: BindParameter[UUID] = bindparam("exported_user_id")
 
 
 @dataclass(frozen=True)

@@ -58,7 +58,7 @@ class FakeAppStore:
         root = create_signer("Root", None, None)
         intermediate = create_signer("Intermediate", root, intermediate_oid)
         leaf = create_signer("Leaf", intermediate, leaf_oid)
-        self.signing_key = leaf.key
+        self.signing_key = jwt.Key.load(leaf.key, "ES256")
         self.chain = [leaf.certificate, intermediate.certificate, root.certificate]
         self._root_sha256 = root.certificate.fingerprint(SHA256()).hex()
 

@@ -33,7 +33,7 @@ def get_rsa_key(name: str) -> rsa.RSAPrivateKey:
     return rsa.generate_private_key(public_exponent=65537, key_size=2048)
 
 
-def create_push_body(package_name: str = PACKAGE_NAME, **content: object) -> bytes:
+def create_push_body(package_name: str = PACKAGE_NAME, /, **content: object) -> bytes:
     data = b64encode(json.dumps({"packageName": package_name, **content}).encode()).decode()
     return json.dumps({"message": {"messageId": str(uuid4()), "data": data}}).encode()
 
@@ -46,7 +46,8 @@ def create_push_token(key_name: str = "google", **overrides: object) -> str:
         "email_verified": True,
         "exp": int(time.time()) + 3600,
     }
-    return jwt.encode(claims | overrides, get_rsa_key(key_name), "RS256", headers={"kid": "1"})
+    key = jwt.Key.load(get_rsa_key(key_name), "RS256")
+    return jwt.encode(claims | overrides, key, "RS256", headers={"kid": "1"})
 
 
 class FakeGooglePlay:
@@ -115,7 +116,7 @@ class FakeGooglePlay:
         def issue_token() -> dict[str, object]:
             claims = jwt.decode(
                 request.form["assertion"],
-                get_rsa_key("account").public_key(),
+                jwt.Key.load(get_rsa_key("account").public_key(), "RS256"),
                 algorithms=["RS256"],
                 audience=self.endpoints.token_url,
             )

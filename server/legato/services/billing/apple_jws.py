@@ -7,8 +7,8 @@ from typing import TypeVar
 import jwt
 from cryptography import x509
 from cryptography.exceptions import InvalidSignature, UnsupportedAlgorithm
-from cryptography.hazmat.primitives.asymmetric import ec
 from cryptography.hazmat.primitives.hashes import SHA256
+from cryptography.hazmat.primitives.serialization import Encoding, PublicFormat
 from pydantic import AwareDatetime, Field
 
 from legato.models.billing import RefusalReason
@@ -51,7 +51,8 @@ def verify_jws(jws: str, payload_type: type[PayloadT], root_sha256: str) -> Payl
             for encoded in header.certificates
         )
         _verify_chain(leaf, intermediate, root, root_sha256)
-        document = jwt.PyJWS().decode(jws, _get_signing_key(leaf), algorithms=["ES256"])
+        key_pem = leaf.public_key().public_bytes(Encoding.PEM, PublicFormat.SubjectPublicKeyInfo)
+        document = jwt.PyJWS().decode(jws, jwt.Key.load(key_pem, "ES256"), algorithms=["ES256"])
     except _VERIFICATION_ERRORS as error:
         message = f"JWS verification failed with {type(error).__name__}"
         raise ReceiptRefusedError(RefusalReason.INVALID, message) from None
@@ -75,13 +76,6 @@ def _verify_chain(
     # Apple's root also certifies developers; only these extensions identify the App Store.
     intermediate.extensions.get_extension_for_oid(DEVELOPER_RELATIONS_CA_OID)
     leaf.extensions.get_extension_for_oid(RECEIPT_SIGNING_OID)
-
-
-def _get_signing_key(leaf: x509.Certificate) -> ec.EllipticCurvePublicKey:
-    public_key = leaf.public_key()
-    if not isinstance(public_key, ec.EllipticCurvePublicKey):
-        raise ReceiptRefusedError(RefusalReason.INVALID, "leaf key is not an elliptic curve key")
-    return public_key
 
 
 def _require_validity(certificate: x509.Certificate, signed_at: datetime) -> None:

@@ -59,7 +59,8 @@ class GooglePlayClient:
         self, package_name: str, service_account: ServiceAccount, endpoints: GoogleEndpoints
     ) -> None:
         self.package_name = package_name
-        self._service_account = service_account
+        self._client_email = service_account.client_email
+        self._signing_key = jwt.Key.load(service_account.private_key.get_secret_value(), "RS256")
         self._token_url = endpoints.token_url
         self._purchases_url = f"{endpoints.publisher_url}/applications/{package_name}/purchases"
         self._access_token = ""
@@ -95,15 +96,13 @@ class GooglePlayClient:
     def _fetch_access_token(self) -> _TokenResponse:
         issued_at_s = int(time.time())
         claims = {
-            "iss": self._service_account.client_email,
+            "iss": self._client_email,
             "scope": PUBLISHER_SCOPE,
             "aud": self._token_url,
             "iat": issued_at_s,
             "exp": issued_at_s + ASSERTION_LIFETIME_S,
         }
-        assertion = jwt.encode(
-            claims, self._service_account.private_key.get_secret_value(), algorithm="RS256"
-        )
+        assertion = jwt.encode(claims, self._signing_key, algorithm="RS256")
         form = {"grant_type": JWT_BEARER_GRANT, "assertion": assertion}
         response = _send_request("POST", self._token_url, form=form)
         try:

@@ -20,7 +20,7 @@ class PushAuthenticator:
         try:
             claims = jwt.decode(
                 bearer_token,
-                self._get_signing_key(bearer_token),
+                self._key_client.get_signing_key_from_jwt(bearer_token),
                 algorithms=["RS256"],
                 audience=self._audience,
                 issuer=GOOGLE_ISSUER,
@@ -35,12 +35,3 @@ class PushAuthenticator:
         if claims.get("email") != self._sender_email or claims.get("email_verified") is not True:
             message = f"push token was not issued to {self._sender_email}"
             raise ReceiptRefusedError(RefusalReason.INVALID, message)
-
-    def _get_signing_key(self, bearer_token: str) -> jwt.PyJWK:
-        # Only the cached key set is searched: a refetch for each unknown key id would let anyone
-        # make the server call Google. Pub/Sub redelivers a push that a key rotation rejects.
-        key_id = jwt.get_unverified_header(bearer_token).get("kid")
-        for key in self._key_client.get_signing_keys():
-            if key.key_id == key_id:
-                return key
-        raise ReceiptRefusedError(RefusalReason.INVALID, "push token has an unknown key id")

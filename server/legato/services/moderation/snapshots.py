@@ -8,7 +8,6 @@ from sqlalchemy import and_, or_, select
 from legato.core.extensions import db
 from legato.models.car import Car
 from legato.models.drive import Drive
-from legato.models.enums import Audience
 from legato.models.moderation import ReportTargetType
 from legato.models.social import Comment
 from legato.models.user import User
@@ -19,6 +18,7 @@ from legato.services.social.visibility import (
     Predicate,
     has_blocked,
     has_reported,
+    is_drive_shared,
     is_drive_visible,
 )
 
@@ -82,7 +82,7 @@ def _is_drive_reportable() -> Predicate:
     return or_(
         is_drive_visible(),
         and_(
-            Drive.audience != Audience.PRIVATE,
+            is_drive_shared(),
             or_(
                 _has_block_with(Drive.owner_id),
                 has_reported(VIEWER_ID, ReportTargetType.DRIVE, Drive.id),

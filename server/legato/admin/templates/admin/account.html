@@ -1,5 +1,5 @@
 {% extends "admin/layout.html" %}
-{% from "admin/controls.html" import action_button, empty_view, form_field, next_page_link, timestamp %}
+{% from "admin/controls.html" import action_button, csrf_input, empty_view, form_field, next_page_link, timestamp %}
 {% from "admin/report_card.html" import report_card %}
 {% block title %}{{ user.nickname or "No nickname" }}{% endblock %}
 {% block content %}
@@ -23,7 +23,7 @@
         <h2>Suspend this account</h2>
         <p class="caption">Their profile, drives and comments disappear at once. They can still read the reason and delete the account.</p>
       </div>
-      {{ form.hidden_tag() }}
+      {{ csrf_input() }}
       {{ form_field(form.reason, rows=2) }}
       <div><button class="button destructive">Suspend account</button></div>
     </form>

@@ -1,3 +1,7 @@
+{% macro csrf_input() -%}
+  <input type="hidden" name="csrf_token" value="{{ csrf_token() }}">
+{%- endmacro %}
+
 {% macro form_field(field) %}
   <div class="field">
     {{ field.label(class="label") }}
@@ -9,7 +13,7 @@
 
 {% macro action_button(label, url, style="") %}
   <form method="post" action="{{ url }}">
-    <input type="hidden" name="csrf_token" value="{{ csrf_token() }}">
+    {{ csrf_input() }}
     <input type="hidden" name="return_path" value="{{ request.full_path }}">
     <button class="button {{ style }}">{{ label }}</button>
   </form>

@@ -1,5 +1,6 @@
 {% extends "layout.html" %}
 {% from "tabs.html" import tab %}
+{% from "admin/controls.html" import csrf_input %}
 
 {% block head %}
   <meta name="robots" content="noindex">
@@ -17,7 +18,7 @@
       {{ tab(label, url_for(endpoint), endpoint.startswith(request.blueprint ~ ".")) }}
     {% endfor %}
     <form method="post" action="{{ url_for('admin.sessions.sign_out') }}">
-      <input type="hidden" name="csrf_token" value="{{ csrf_token() }}">
+      {{ csrf_input() }}
       <button>Sign out</button>
     </form>
   {% endif %}

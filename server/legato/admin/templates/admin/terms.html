@@ -1,5 +1,5 @@
 {% extends "admin/layout.html" %}
-{% from "admin/controls.html" import action_button, empty_view, form_field %}
+{% from "admin/controls.html" import action_button, csrf_input, empty_view, form_field %}
 {% block title %}Blocked terms{% endblock %}
 {% block content %}
   <header>
@@ -7,7 +7,7 @@
     <p class="caption">New nicknames, drive titles and comments that contain one are refused. Existing text stays.</p>
   </header>
   <form class="card stack" method="post">
-    {{ form.hidden_tag() }}
+    {{ csrf_input() }}
     {{ form_field(form.terms, rows=3, autocapitalize="none") }}
     <div><button class="button primary">Block terms</button></div>
   </form>
