@@ -4,6 +4,8 @@ import { LocationAccessScreen } from '../screens/record/LocationAccessScreen';
 import { RecordingScreen } from '../screens/record/RecordingScreen';
 import { PaywallScreen } from '../screens/pro/PaywallScreen';
 import { CarFormScreen } from '../screens/garage/CarFormScreen';
+import { CommentsScreen } from '../screens/feed/CommentsScreen';
+import { PostScreen } from '../screens/feed/PostScreen';
 import { Stack } from './stack';
 
 /** Registered in the root stack only, so they cover the tab bar. */
@@ -40,5 +42,7 @@ export const rootScreens = (
       component={CarFormScreen}
       options={{ animation: 'slide_from_bottom' }}
     />
+    <Stack.Screen name="Comments" component={CommentsScreen} />
+    <Stack.Screen name="Post" component={PostScreen} />
   </Stack.Group>
 );

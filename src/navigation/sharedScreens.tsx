@@ -3,6 +3,13 @@ import { InsightsScreen } from '../screens/insights/InsightsScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { SubscriptionScreen } from '../screens/pro/SubscriptionScreen';
 import { CompareCarsScreen } from '../screens/garage/CompareCarsScreen';
+import { BlockedUsersScreen } from '../screens/profile/BlockedUsersScreen';
+import { CompareUserCarsScreen } from '../screens/profile/CompareUserCarsScreen';
+import { FollowListScreen } from '../screens/profile/FollowListScreen';
+import { UserProfileScreen } from '../screens/profile/UserProfileScreen';
+import { ActivityScreen } from '../screens/social/ActivityScreen';
+import { LeaderboardScreen } from '../screens/social/LeaderboardScreen';
+import { SearchScreen } from '../screens/social/SearchScreen';
 import { Stack } from './stack';
 
 /**
@@ -15,5 +22,12 @@ export const sharedScreens = (
     <Stack.Screen name="Settings" component={SettingsScreen} />
     <Stack.Screen name="Subscription" component={SubscriptionScreen} />
     <Stack.Screen name="CompareCars" component={CompareCarsScreen} />
+    <Stack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
+    <Stack.Screen name="CompareUserCars" component={CompareUserCarsScreen} />
+    <Stack.Screen name="FollowList" component={FollowListScreen} />
+    <Stack.Screen name="UserProfile" component={UserProfileScreen} />
+    <Stack.Screen name="Activity" component={ActivityScreen} />
+    <Stack.Screen name="Leaderboard" component={LeaderboardScreen} />
+    <Stack.Screen name="Search" component={SearchScreen} />
   </Stack.Group>
 );

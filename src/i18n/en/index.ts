@@ -7,6 +7,10 @@ import { auth } from './auth';
 import { onboarding } from './onboarding';
 import { pro } from './pro';
 import { settings } from './settings';
+import { feed } from './feed';
+import { profile } from './profile';
+import { safety } from './safety';
+import { social } from './social';
 import { navigation } from './navigation';
 import { record } from './record';
 
@@ -18,6 +22,10 @@ export const en = {
   app,
   auth,
   onboarding,
+  feed,
+  profile,
+  safety,
+  social,
   navigation,
   pro,
   settings,

@@ -1,0 +1,115 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextInput, View } from 'react-native';
+
+import { useViewer } from '../../hooks/social/useViewer';
+import { countRemainingCharacters } from '../../services/social/commentThread';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { useTheme } from '../../theme/ThemeProvider';
+import { radii, spacing } from '../../theme/tokens';
+import { fontFamilies } from '../../theme/typography';
+import { AppText } from '../common/AppText';
+import { IconButton } from '../common/IconButton';
+import { UserAvatar } from '../social/UserAvatar';
+
+const COUNTER_THRESHOLD = 50;
+
+interface CommentComposerProps {
+  value: string;
+  onChange: (value: string) => void;
+  onSend: () => void;
+  autoFocus: boolean;
+}
+
+/** The input has no `maxLength`, which would silently cut pasted text. */
+export function CommentComposer({
+  value,
+  onChange,
+  onSend,
+  autoFocus,
+}: CommentComposerProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { colors, scheme } = useTheme();
+  const viewer = useViewer();
+  const remainingCount = countRemainingCharacters(value);
+  const isTooLong = remainingCount < 0;
+
+  return (
+    <View style={styles.composer}>
+      {remainingCount <= COUNTER_THRESHOLD && (
+        <AppText
+          variant="caption"
+          align="right"
+          color={isTooLong ? 'red' : undefined}
+          aria-live="polite"
+        >
+          {isTooLong
+            ? t('feed.comments.excessCharacterCount', { count: -remainingCount })
+            : t('feed.comments.remainingCharacterCount', { count: remainingCount })}
+        </AppText>
+      )}
+      <View style={styles.row}>
+        <View style={styles.avatar}>
+          <UserAvatar user={viewer} />
+        </View>
+        <TextInput
+          accessibilityLabel={t('feed.comments.input')}
+          placeholder={t('feed.comments.input')}
+          value={value}
+          onChangeText={onChange}
+          multiline
+          autoFocus={autoFocus}
+          keyboardAppearance={scheme}
+          maxFontSizeMultiplier={2}
+          placeholderTextColor={colors.mutedText}
+          selectionColor={colors.accent}
+          style={[styles.input, value === '' && styles.emptyInput]}
+        />
+        <IconButton
+          icon="arrow-up"
+          variant="accent"
+          accessibilityLabel={t('feed.comments.send')}
+          isDisabled={value.trim() === '' || isTooLong}
+          onPress={onSend}
+          style={styles.send}
+        />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  // The rule spans the screen, so the composer takes over the footer's padding.
+  composer: {
+    gap: spacing.xs,
+    marginTop: -spacing.md,
+    marginHorizontal: -spacing.gutter,
+    paddingTop: 10,
+    paddingHorizontal: spacing.gutter,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
+  row: { flexDirection: 'row', alignItems: 'flex-end', gap: 10 },
+  avatar: { marginBottom: 6 },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 48,
+    maxHeight: 128,
+    paddingHorizontal: 18,
+    paddingTop: 14,
+    paddingBottom: 14,
+    borderRadius: radii.sheet,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+    backgroundColor: colors.raisedSurface,
+    fontFamily: fontFamilies.medium,
+    fontSize: 15,
+    lineHeight: 20,
+    color: colors.text,
+  },
+  // iOS keeps the height of a multiline input whose text is cleared from code.
+  emptyInput: { maxHeight: 48 },
+  send: { marginBottom: 2 },
+}));

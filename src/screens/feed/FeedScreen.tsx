@@ -1,0 +1,74 @@
+import { useScrollToTop } from '@react-navigation/native';
+import type { FlashListRef } from '@shopify/flash-list';
+import { type ReactNode, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { PostCard } from '../../api/socialTypes';
+import { AppText } from '../../components/common/AppText';
+import { EmptyView } from '../../components/common/EmptyView';
+import { OfflineBanner } from '../../components/common/OfflineBanner';
+import { Screen } from '../../components/common/Screen';
+import { DriveCard } from '../../components/feed/DriveCard';
+import { DriveCardPlaceholders } from '../../components/feed/DriveCardPlaceholders';
+import { FeedHeader } from '../../components/feed/FeedHeader';
+import { RouteArtwork } from '../../components/route/RouteArtwork';
+import { RemoteList } from '../../components/social/RemoteList';
+import { useFeed } from '../../hooks/social/usePosts';
+import type { ScreenProps } from '../../navigation/routes';
+import { spacing } from '../../theme/tokens';
+
+/** New drives do not move the card being read, but they scroll into view at the top of the list. */
+const SCROLL_ANCHORING = { autoscrollToTopThreshold: spacing.huge };
+
+const renderCard = ({ item }: { item: PostCard }) => <DriveCard post={item} />;
+
+function CardSeparator() {
+  return <View style={styles.separator} />;
+}
+
+export function FeedScreen({ navigation }: ScreenProps<'Feed'>): ReactNode {
+  const { t } = useTranslation();
+  const feed = useFeed();
+  const listRef = useRef<FlashListRef<PostCard>>(null);
+  useScrollToTop(listRef);
+
+  return (
+    <Screen isScrollable={false} header={<FeedHeader />}>
+      {feed.status === 'ready' && <OfflineBanner style={styles.banner} />}
+      <RemoteList
+        listRef={listRef}
+        list={feed}
+        renderItem={renderCard}
+        keyExtractor={(post) => post.id}
+        ItemSeparatorComponent={CardSeparator}
+        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        errorTitle={t('feed.error')}
+        placeholder={<DriveCardPlaceholders />}
+        empty={
+          <EmptyView
+            artwork={<RouteArtwork variant="friends" />}
+            title={t('feed.empty.title')}
+            message={t('feed.empty.message')}
+            action={{
+              label: t('feed.findFriends'),
+              icon: 'search',
+              onPress: () => navigation.navigate('Search'),
+            }}
+          />
+        }
+        endOfList={
+          <AppText variant="caption" align="center" style={styles.end}>
+            {t('feed.end')}
+          </AppText>
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { marginHorizontal: spacing.gutter, marginBottom: spacing.md },
+  separator: { height: spacing.md },
+  end: { marginTop: spacing.xxl, marginBottom: spacing.sm },
+});
