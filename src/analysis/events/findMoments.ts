@@ -9,6 +9,8 @@ import { KMH_PER_MS, roundTo } from '../units';
 import { detectBraking, detectReversals, detectThrottle, toG } from './detectEvents';
 
 const MIN_EVENT_SPEED_MS = 2;
+/** What 0.35 g removes in 0.3 s, the weakest braking event. */
+const MIN_BRAKING_SPEED_LOSS_MS = 1;
 const CONTEXT_MS = 2000;
 const DETECTORS = { braking: detectBraking, throttle: detectThrottle, cornering: detectReversals };
 
@@ -44,6 +46,16 @@ function isDrivingAround(track: GpsTrack, t: number): boolean {
   );
 }
 
+/** Excludes a phone that tips forward, which feels like braking while the car keeps its speed. */
+function hasSlowedAround({ fixes }: GpsTrack, t: number): boolean {
+  const first = Math.floor(findFractionalIndex(fixes.t, t - CONTEXT_MS));
+  const last = Math.ceil(findFractionalIndex(fixes.t, t + CONTEXT_MS));
+  const speedsMs = Array.from(fixes.speedMs.subarray(first, last + 1));
+  return speedsMs.some(
+    (speedMs, index) => speedMs - Math.min(...speedsMs.slice(index)) >= MIN_BRAKING_SPEED_LOSS_MS,
+  );
+}
+
 function findPenalties(
   track: GpsTrack,
   signal: VehicleSignal,
@@ -68,7 +80,8 @@ function findPenalties(
           )
         : createMoment(track, values);
     })
-    .filter((moment) => isDrivingAround(track, moment.t));
+    .filter(({ t }) => isDrivingAround(track, t))
+    .filter(({ t }) => category !== 'braking' || hasSlowedAround(track, t));
 }
 
 /** The largest value of `getLoadMs2` while driving; null when it never reaches 0.01 g. */

@@ -16,7 +16,7 @@ import { addScaled, computeAngleRad, computeDot, computeMeanVector, normalize } 
 
 const TILT_WINDOW = 5 * SLOW_RATE_HZ;
 /** The tilt allowed beyond what the car's own acceleration, as GPS measures it, explains. */
-const MAX_UNEXPLAINED_TILT_RAD = 15 * RADIANS_PER_DEGREE;
+const MAX_UNEXPLAINED_TILT_RAD = 10 * RADIANS_PER_DEGREE;
 const MAX_TILT_WITHOUT_GPS_RAD = 35 * RADIANS_PER_DEGREE;
 /** A car turns at up to 0.8 rad/s; a hand turns a phone faster. */
 const MAX_ROTATION_RATE_RAD_PER_S = 1;
