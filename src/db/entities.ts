@@ -53,6 +53,9 @@ export async function editEntity(
     if (value === undefined || toSqlValue(value) === row[fieldName]) continue;
     await writeEntityColumns(transaction, key, { [fieldName]: value });
     await recordMutation(transaction, key, 'update', fieldName, row.revision);
+    // The edit may have corrected what the server refused.
+    const creation = { entityId: key.entityId, operation: 'create' };
+    await updateRows(transaction, 'pending_mutations', { errorCode: null }, creation);
   }
 }
 

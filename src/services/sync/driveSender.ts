@@ -1,6 +1,6 @@
 import { deserializeTrack } from '../../analysis/track/trackBytes';
 import { encodeTrackFile } from '../../analysis/track/trackFile';
-import { ApiError, hasErrorCode } from '../../api/apiError';
+import { hasErrorCode } from '../../api/apiError';
 import { deleteDrive, patchDrive, putDrive } from '../../api/drives';
 import { uploadMedia } from '../../api/media';
 import { createDriveRepository, selectDrive } from '../../db/driveRepository';
@@ -33,17 +33,20 @@ export function createDriveSender(scope: AccountScope): EntitySender<DriveRecord
   const { api, database, accountId, device, cacheDirectory } = scope;
   const drives = createDriveRepository(database, accountId);
   const tracks = createTrackRepository(database, accountId);
+  const uploadedTrackIds = new Set<string>();
 
-  /** React Native can send multipart bytes only from a file. */
-  async function uploadTrack(driveId: string, trackBytes: Uint8Array): Promise<string> {
-    const path = `${cacheDirectory}/track-upload.zip`;
+  async function uploadTrack(driveId: string): Promise<void> {
+    const trackBytes = await tracks.getTrackBytes(driveId);
+    if (!trackBytes) return;
     const yieldControl = createYieldControl(scope.signal);
     const track = await deserializeTrack(trackBytes, yieldControl);
+    // React Native can send multipart bytes only from a file.
+    const path = `${cacheDirectory}/track-upload.zip`;
     await device.files.writeBytes(path, await encodeTrackFile(track, yieldControl));
     try {
       const { url } = await uploadMedia(api, device.files, 'track', path);
       await tracks.setTrackUrl(driveId, url);
-      return url;
+      uploadedTrackIds.add(driveId);
     } finally {
       await device.files.deletePath(path);
     }
@@ -57,21 +60,18 @@ export function createDriveSender(scope: AccountScope): EntitySender<DriveRecord
       carId !== null && (await hasPendingCreation(reader, carId)) ? ['carId'] : [],
 
     async sendCreate(drive) {
-      const { id, revision, isHiddenByModerator, trackUrl, ...fields } = drive;
-      const moments = await drives.listMoments(id);
-      const trackBytes = await tracks.getTrackBytes(id);
-      if (!trackBytes) throw new ApiError('cancelled', `Drive ${id} was deleted before its upload`);
-
-      const sendDrive = async (url: string): Promise<WriteResult> =>
-        toWriteResult(drive, await putDrive(api, id, { ...fields, moments, trackUrl: url }));
-      if (trackUrl !== null) {
+      const { id, revision, isHiddenByModerator, ...fields } = drive;
+      if (drive.trackUrl !== null) {
+        const moments = await drives.listMoments(id);
         try {
-          return await sendDrive(trackUrl);
+          return toWriteResult(drive, await putDrive(api, id, { ...fields, moments }));
         } catch (error) {
-          if (!hasErrorCode(error, 'media_missing')) throw error;
+          if (!hasErrorCode(error, 'media_missing') || uploadedTrackIds.has(id)) throw error;
         }
       }
-      return sendDrive(await uploadTrack(id, trackBytes));
+      // The upload can take minutes, in which the user may narrow the audience or delete the drive.
+      await uploadTrack(id);
+      return 'readAgain';
     },
 
     async sendUpdate(drive, mutations) {

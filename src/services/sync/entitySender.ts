@@ -13,7 +13,8 @@ export interface EntitySender<Entity> {
   selectEntity(reader: SqlReader, id: string): Promise<Entity | null>;
   /** Fields that refer to an entity that the server does not have yet. */
   findWaitingFields?(reader: SqlReader, entity: Entity): Promise<FieldName<Entity>[]>;
-  sendCreate(entity: Entity): Promise<WriteResult>;
+  /** `readAgain` follows a preparing request, so that the create has the newest values. */
+  sendCreate(entity: Entity): Promise<WriteResult | 'readAgain'>;
   sendUpdate(entity: Entity, mutations: PendingMutation[]): Promise<WriteResult>;
   sendDelete(id: string): Promise<void>;
   /** Called after a refusal has been stored. */

@@ -45,7 +45,8 @@ export async function pushEntity<Entity>(
     sendRequest: () => ReturnType<EntitySender<Entity>['sendCreate']>,
   ): Promise<ApiError | null> {
     try {
-      await repository.acknowledgeWrite(key, sent, await sendRequest());
+      const result = await sendRequest();
+      if (result !== 'readAgain') await repository.acknowledgeWrite(key, sent, result);
     } catch (error) {
       if (!isRefusal(error)) throw error;
       if (error.code !== 'gone') return error;
@@ -78,7 +79,7 @@ export async function pushEntity<Entity>(
     return refusal;
   }
 
-  // Each iteration acknowledges or refuses a mutation, so the loop ends.
+  // Each iteration prepares, acknowledges or refuses a mutation, so the loop ends.
   for (;;) {
     const { entity, mutations, waitingFields } = await database.runTransaction(async (reader) => {
       const stored = await sender.selectEntity(reader, key.entityId);

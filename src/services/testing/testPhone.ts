@@ -104,3 +104,11 @@ export async function waitUntil(isMet: () => boolean | Promise<boolean>): Promis
     await new Promise((resolve) => setTimeout(resolve, POLL_INTERVAL_MS));
   }
 }
+
+export const TEST_PHOTO = { bytes: Uint8Array.of(0xff, 0xd8, 0xff), size: { width: 4, height: 3 } };
+
+/** Picks a car photo from the library and resolves to the path of its draft. */
+export function pickTestPhoto({ device, account }: TestPhone): Promise<string | null> {
+  device.photos.nextPhoto = TEST_PHOTO;
+  return account.carPhotos.pickPhoto();
+}
