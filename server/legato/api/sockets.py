@@ -4,10 +4,12 @@ import logging
 from collections.abc import Callable
 from threading import Lock
 
-import flask_socketio
 from flask import current_app, request
 from flask.ctx import AppContext
+from flask_socketio import Namespace
 from pydantic import ValidationError
+from socketio import Server
+from socketio.exceptions import ConnectionRefusedError as RefusedConnection
 from sqlalchemy.exc import SQLAlchemyError
 
 from legato.core.errors import ApiError, ErrorCode
@@ -22,7 +24,7 @@ SWEEP_INTERVAL_S = 2
 logger = logging.getLogger(__name__)
 
 
-class SocketNamespace(flask_socketio.Namespace):
+class SocketNamespace(Namespace):
     """Events stop the moment a socket loses its authorization; the sweep then closes it."""
 
     def __init__(self) -> None:
@@ -36,16 +38,14 @@ class SocketNamespace(flask_socketio.Namespace):
     def on_connect(self, auth: object = None) -> None:
         token = auth.get("token") if isinstance(auth, dict) else None
         if not isinstance(token, str) or not token.isascii():
-            raise flask_socketio.ConnectionRefusedError(ErrorCode.UNAUTHORIZED.value)
+            raise RefusedConnection(ErrorCode.UNAUTHORIZED.value)
         try:
             socket_connections.register_connection(get_socket_id(), token)
             commit_transaction()
         except ApiError as error:
-            raise flask_socketio.ConnectionRefusedError(error.code.value) from error
+            raise RefusedConnection(error.code.value) from error
         except SQLAlchemyError as error:
-            raise flask_socketio.ConnectionRefusedError(
-                ErrorCode.SERVICE_UNAVAILABLE.value
-            ) from error
+            raise RefusedConnection(ErrorCode.SERVICE_UNAVAILABLE.value) from error
         # Started here rather than with the application, which workers and commands also create.
         if self.sweep_lock.acquire(blocking=False):
             socketio.start_background_task(sweep_forever, current_app.app_context)
@@ -85,14 +85,15 @@ def sweep_forever(create_app_context: Callable[[], AppContext]) -> None:
 
 def close_unauthorized_sockets() -> None:
     """Close this instance's sockets whose token, session or account is no longer valid."""
-    participants = socketio.server.manager.get_participants(NAMESPACE, None)
+    server: Server = socketio.server  # type: ignore[attr-defined]
+    participants = server.manager.get_participants(NAMESPACE, None)
     socket_ids = [socket_id for socket_id, _ in participants]
     if not socket_ids:
         return
     unauthorized_ids = socket_connections.find_unauthorized_socket_ids(socket_ids)
     commit_transaction()
     for socket_id in unauthorized_ids:
-        socketio.server.disconnect(socket_id, NAMESPACE, ignore_queue=True)
+        server.disconnect(socket_id, NAMESPACE, ignore_queue=True)
 
 
 def get_socket_id() -> str:

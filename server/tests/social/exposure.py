@@ -53,8 +53,8 @@ def find_exposing_paths(viewer: Account, owner: Account, drive: Json) -> set[str
         "delete comment": is_found(client.delete(comment_url)),
         "track": is_found(client.get(drive["trackUrl"])),
         "profile drives": drive["id"] in client.get(f"/v1/users/{owner.id}/drives").text,
-        "profile totals": bool(details) and any(details["totals"].values()),
-        "car comparison": bool(details) and any(details["cars"][0]["totals"].values()),
+        "profile totals": details is not None and any(details["totals"].values()),
+        "car comparison": details is not None and any(details["cars"][0]["totals"].values()),
         "weekly leaderboard": is_ranked(viewer, owner, "/v1/leaderboards/weekly?timeZone=UTC"),
         "all-time leaderboard": is_ranked(viewer, owner, "/v1/leaderboards/all-time"),
     }

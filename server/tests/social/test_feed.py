@@ -1,11 +1,8 @@
 from datetime import timedelta
-from typing import Any
 
 import pytest
-from sqlalchemy import event
 
 from legato.core.clock import get_utc_now
-from legato.core.extensions import db
 from legato.core.transactions import commit_transaction
 from legato.services.social.content_hiding import set_drive_hidden
 from legato.services.social.feed import SCANNED_DRIVES_PER_AUTHOR
@@ -14,6 +11,7 @@ from tests.support.client import read_error, read_json
 from tests.support.factories import create_car, create_drive, upload_image
 from tests.support.payloads import DEFAULT_STARTED_AT, Json
 from tests.support.social import add_comment, follow, get_ids, get_items, get_post, like, report
+from tests.support.statements import record_statements
 
 
 def create_drive_at(owner: Account, hour: int) -> Json:
@@ -119,14 +117,9 @@ def test_page_takes_two_statements_including_authentication(
 ) -> None:
     for hour in range(3):
         create_drive_at(owner, hour)
-    statements: list[str] = []
 
-    def record_statement(statement: str, **_: Any) -> None:
-        statements.append(statement)
-
-    event.listen(db.engine, "before_cursor_execute", record_statement, named=True)
-    read_json(follower.client.get("/v1/feed"))
-    event.remove(db.engine, "before_cursor_execute", record_statement)
+    with record_statements() as statements:
+        read_json(follower.client.get("/v1/feed"))
 
     assert len(statements) == 2
 

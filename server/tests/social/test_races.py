@@ -27,7 +27,12 @@ from tests.support.social import (
 )
 from tests.support.tasks import run_task
 
-repeated = pytest.mark.parametrize("_repetition", range(4))
+repeated = pytest.mark.usefixtures("repetition")
+
+
+@pytest.fixture(params=range(4))
+def repetition() -> None:
+    """Runs a test once for each parameter."""
 
 
 def find_miscounted_drives() -> list[object]:
@@ -62,7 +67,7 @@ def test_concurrent_likes_by_one_user_count_once(follower: Account, drive: Json)
 
 @repeated
 def test_like_against_unlike_keeps_the_counter_equal_to_the_rows(
-    follower: Account, drive: Json, _repetition: int
+    follower: Account, drive: Json
 ) -> None:
     run_concurrently(*[partial(like, follower, drive), partial(unlike, follower, drive)] * 3)
 
@@ -79,7 +84,7 @@ def test_concurrent_retries_of_a_comment_count_once(follower: Account, drive: Js
 
 @repeated
 def test_deletion_by_author_and_owner_counts_once(
-    owner: Account, follower: Account, drive: Json, _repetition: int
+    owner: Account, follower: Account, drive: Json
 ) -> None:
     comment = add_comment(follower, drive)
 
@@ -89,7 +94,7 @@ def test_deletion_by_author_and_owner_counts_once(
 
 
 @repeated
-def test_follow_against_block_leaves_no_follow(_repetition: int) -> None:
+def test_follow_against_block_leaves_no_follow() -> None:
     blocker, blocked = create_account(is_public=True), create_account(is_public=True)
 
     responses = run_concurrently(
@@ -103,7 +108,7 @@ def test_follow_against_block_leaves_no_follow(_repetition: int) -> None:
 
 
 @repeated
-def test_request_against_going_public_is_not_left_pending(owner: Account, _repetition: int) -> None:
+def test_request_against_going_public_is_not_left_pending(owner: Account) -> None:
     run_concurrently(
         partial(request_follow, create_account(), owner),
         partial(owner.client.patch, "/v1/me", json={"isPublic": True}),
@@ -114,7 +119,7 @@ def test_request_against_going_public_is_not_left_pending(owner: Account, _repet
 
 @repeated
 def test_reactions_against_drive_deletion_succeed_or_are_not_found(
-    owner: Account, follower: Account, drive: Json, _repetition: int
+    owner: Account, follower: Account, drive: Json
 ) -> None:
     responses = run_concurrently(
         partial(follower.client.put, f"/v1/posts/{drive['id']}/like"),
@@ -127,7 +132,7 @@ def test_reactions_against_drive_deletion_succeed_or_are_not_found(
 
 @repeated
 def test_reactions_against_account_deletion_leave_no_count(
-    owner: Account, follower: Account, drive: Json, _repetition: int
+    owner: Account, follower: Account, drive: Json
 ) -> None:
     responses = run_concurrently(
         partial(follower.client.put, f"/v1/posts/{drive['id']}/like"),
@@ -142,7 +147,7 @@ def test_reactions_against_account_deletion_leave_no_count(
 
 @repeated
 def test_friends_who_liked_each_others_drives_delete_their_accounts_together(
-    owner: Account, drive: Json, _repetition: int
+    owner: Account, drive: Json
 ) -> None:
     friend = create_friend(owner)
     like(friend, drive)
@@ -157,7 +162,7 @@ def test_friends_who_liked_each_others_drives_delete_their_accounts_together(
 
 @repeated
 def test_build_against_making_a_drive_private_stores_no_stale_total(
-    owner: Account, drive: Json, _repetition: int
+    owner: Account, drive: Json
 ) -> None:
     run_concurrently(
         partial(run_task, "social.build_leaderboard_totals"),

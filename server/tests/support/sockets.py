@@ -12,7 +12,7 @@ class SocketClient:
     def __init__(self, app: Flask, auth: Any) -> None:
         self.app = app
         with app.app_context():
-            self.client = socketio.test_client(app, auth=auth)
+            self.client: Any = socketio.test_client(app, auth=auth)
 
     @property
     def is_connected(self) -> bool:

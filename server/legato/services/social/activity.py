@@ -4,12 +4,9 @@ There is no table of notifications, so an item disappears together with its caus
 """
 
 from datetime import datetime
-from typing import Any
 from uuid import UUID
 
 from sqlalchemy import (
-    Row,
-    Select,
     SQLColumnExpression,
     Uuid,
     bindparam,
@@ -40,6 +37,8 @@ from legato.services.social.posts import THUMBNAIL_POLYLINE
 from legato.services.social.statements import (
     ROW_LIMIT,
     VIEWER_ID,
+    AnyRow,
+    AnySelect,
     build_page_parameters,
     execute_statement,
     inline_member,
@@ -58,7 +57,7 @@ def select_items(
     *,
     drive_id: Id = NO_ID,
     comment_id: Id = NO_ID,
-) -> Select[Any]:
+) -> AnySelect:
     return select(
         inline_member(kind).label("kind"),
         actor_id.label("actor_id"),
@@ -68,7 +67,7 @@ def select_items(
     ).where(actor_id != VIEWER_ID)
 
 
-def select_page(items: Select[Any]) -> Select[Any]:
+def select_page(items: AnySelect) -> AnySelect:
     columns = items.selected_columns
     return (
         items.where(is_before_cursor(columns.created_at, columns.actor_id))
@@ -161,7 +160,7 @@ def mark_activity_read(viewer_id: UUID, read_until: datetime) -> None:
     )
 
 
-def build_activity(row: Row[Any]) -> Activity:
+def build_activity(row: AnyRow) -> Activity:
     drive = comment = None
     if row.drive_id is not None:
         drive = ActivityDrive(id=row.drive_id, thumbnail_polyline=row.thumbnail_polyline)

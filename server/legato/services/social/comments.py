@@ -1,9 +1,8 @@
 """Comments. The device creates their ids, so a repeated request changes nothing."""
 
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, bindparam, func, select, update
+from sqlalchemy import bindparam, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from legato.core.clock import get_utc_now
@@ -21,6 +20,7 @@ from legato.services.social.posts import require_visible_post
 from legato.services.social.statements import (
     ROW_LIMIT,
     TARGET_DRIVE_ID,
+    AnyRow,
     build_page_parameters,
     execute_statement,
     is_before_cursor,
@@ -143,13 +143,13 @@ def insert_comment(
     return result.first() is not None
 
 
-def find_comment(drive_id: UUID, comment_id: UUID) -> Row[Any] | None:
+def find_comment(drive_id: UUID, comment_id: UUID) -> AnyRow | None:
     return execute_statement(
         SELECT_COMMENT, target_drive_id=drive_id, target_comment_id=comment_id
     ).first()
 
 
-def build_comment(row: Row[Any]) -> schemas.Comment:
+def build_comment(row: AnyRow) -> schemas.Comment:
     return schemas.Comment(
         id=row.id,
         drive_id=row.drive_id,

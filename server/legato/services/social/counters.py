@@ -4,17 +4,16 @@ Every change to a drive's likes or comments holds the drive's row lock, and adju
 the number of rows that it changed. User rows are always locked before drive rows.
 """
 
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, and_, bindparam, delete, exists, func, select, union, update
+from sqlalchemy import and_, bindparam, delete, exists, func, select, union, update
 
 from legato.core.errors import NotFoundError
 from legato.core.extensions import db
 from legato.models.drive import Drive
 from legato.models.social import Comment, Like
 from legato.models.user import User
-from legato.services.social.statements import TARGET_DRIVE_ID, VIEWER_ID, execute_statement
+from legato.services.social.statements import TARGET_DRIVE_ID, VIEWER_ID, AnyRow, execute_statement
 from legato.services.social.visibility import is_drive_visible
 
 IS_COMMENT_COUNTED = and_(Comment.deleted_at.is_(None), Comment.hidden_at.is_(None))
@@ -38,7 +37,7 @@ ADJUST_COMMENT_COUNT = UPDATE_DRIVE.values(
 ).returning(Drive.comment_count)
 
 
-def lock_visible_drive(viewer_id: UUID, drive_id: UUID) -> Row[Any]:
+def lock_visible_drive(viewer_id: UUID, drive_id: UUID) -> AnyRow:
     """Return the drive's `owner_id`, `like_count` and `comment_count`."""
     result = execute_statement(LOCK_VISIBLE_DRIVE, viewer_id=viewer_id, target_drive_id=drive_id)
     drive = result.first()

@@ -1,11 +1,10 @@
 """The numbers that viewers get about one drive and about a set of drives."""
 
-from typing import Any
-
-from sqlalchemy import BigInteger, Integer, Row, cast, func
+from sqlalchemy import BigInteger, Integer, cast, func
 
 from legato.models.drive import Drive
 from legato.schemas.users import DriveTotals
+from legato.services.social.statements import AnyRow
 
 METRES_PER_KM = 1000.0
 
@@ -19,7 +18,7 @@ TOTALS_COLUMNS = (
 )
 
 
-def build_drive_totals(row: Row[Any]) -> DriveTotals:
+def build_drive_totals(row: AnyRow) -> DriveTotals:
     return DriveTotals(
         drive_count=row.drive_count, distance_km=row.distance_km, avg_score=row.avg_score
     )

@@ -61,6 +61,7 @@ def emit_after_commit(name: EventName, payload: Schema, *, drive_id: UUID, actor
         db.session.commit()
         # Socket.IO broadcasts to everyone when the list is empty.
         if socket_ids:
-            socketio.emit(name.value, payload.model_dump(mode="json"), to=socket_ids)
+            data = payload.model_dump(mode="json")
+            socketio.emit(name.value, data, to=socket_ids)  # type: ignore[arg-type]
 
     run_after_commit(emit_event)

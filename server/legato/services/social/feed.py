@@ -11,10 +11,9 @@ The cost is therefore linear in the number of followed users and independent of 
 without relying on the planner's estimates for a particular viewer.
 """
 
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, func, select, true, union_all
+from sqlalchemy import func, select, true, union_all
 
 from legato.models.drive import Drive
 from legato.models.moderation import ReportTargetType
@@ -22,7 +21,7 @@ from legato.models.social import Follow
 from legato.schemas.base import PageQuery
 from legato.schemas.posts import PostCardPage
 from legato.services.social.posts import SELECT_VISIBLE_CARDS, fetch_card_page
-from legato.services.social.statements import ROW_LIMIT, VIEWER_ID, is_before_cursor
+from legato.services.social.statements import ROW_LIMIT, VIEWER_ID, AnySelect, is_before_cursor
 from legato.services.social.visibility import (
     has_reported,
     is_drive_shared,
@@ -33,7 +32,7 @@ from legato.services.social.visibility import (
 SCANNED_DRIVES_PER_AUTHOR = 10
 
 
-def select_newest(statement: Select[Any]) -> Select[Any]:
+def select_newest(statement: AnySelect) -> AnySelect:
     columns = statement.selected_columns
     return statement.order_by(columns.started_at.desc(), columns.id.desc()).limit(ROW_LIMIT)
 

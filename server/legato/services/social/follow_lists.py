@@ -1,10 +1,9 @@
 """Followers, followed users and pending requests, newest first."""
 
 from collections.abc import Sequence
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, Select, select
+from sqlalchemy import select
 
 from legato.core.pagination import encode_cursor, split_page
 from legato.models.social import Follow
@@ -15,6 +14,8 @@ from legato.services.social.profiles import require_open_profile
 from legato.services.social.statements import (
     ROW_LIMIT,
     TARGET_USER_ID,
+    AnyRow,
+    AnySelect,
     build_page_parameters,
     execute_statement,
     is_before_cursor,
@@ -27,7 +28,7 @@ from legato.services.social.user_rows import (
 from legato.services.social.visibility import Id, Predicate, is_user_visible
 
 
-def select_follow_page(listed_user_id: Id, *conditions: Predicate) -> Select[Any]:
+def select_follow_page(listed_user_id: Id, *conditions: Predicate) -> AnySelect:
     return (
         select(*RELATED_USER_COLUMNS, Follow.created_at)
         .join_from(Follow, User, User.id == listed_user_id)
@@ -67,7 +68,7 @@ def list_follow_requests(viewer_id: UUID, page: PageQuery) -> FollowRequestPage:
 
 
 def list_related_users(
-    statement: Select[Any], viewer_id: UUID, user_id: UUID, page: PageQuery
+    statement: AnySelect, viewer_id: UUID, user_id: UUID, page: PageQuery
 ) -> RelatedUserPage:
     require_open_profile(viewer_id, user_id)
     rows, next_cursor = fetch_follow_page(statement, viewer_id, user_id, page)
@@ -75,8 +76,8 @@ def list_related_users(
 
 
 def fetch_follow_page(
-    statement: Select[Any], viewer_id: UUID, user_id: UUID, page: PageQuery
-) -> tuple[Sequence[Row[Any]], str | None]:
+    statement: AnySelect, viewer_id: UUID, user_id: UUID, page: PageQuery
+) -> tuple[Sequence[AnyRow], str | None]:
     rows = execute_statement(
         statement, viewer_id=viewer_id, target_user_id=user_id, **build_page_parameters(page)
     ).all()

@@ -1,11 +1,10 @@
 """Leaderboards of the viewer and the viewer's mutual followers, ranked by distance."""
 
 from datetime import datetime, time, timedelta
-from typing import Any
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import Select, and_, bindparam, exists, func, or_, select, true, union_all
+from sqlalchemy import and_, bindparam, exists, func, or_, select, true, union_all
 
 from legato.core.clock import get_utc_now
 from legato.core.errors import AccountDeletedError
@@ -18,7 +17,13 @@ from legato.schemas.leaderboards import Leaderboard, LeaderboardEntry, WeeklyLea
 from legato.services.authentication import CurrentUser
 from legato.services.social.drive_totals import TOTALS_COLUMNS, build_drive_totals
 from legato.services.social.leaderboard_totals import IS_DRIVE_RANKED
-from legato.services.social.statements import ROW_LIMIT, VIEWER_ID, execute_statement, inline_member
+from legato.services.social.statements import (
+    ROW_LIMIT,
+    VIEWER_ID,
+    AnySelect,
+    execute_statement,
+    inline_member,
+)
 from legato.services.social.user_rows import (
     USER_SUMMARY_COLUMNS,
     build_user_summary,
@@ -47,7 +52,7 @@ SUM_MEMBER_DRIVES = (
 )
 
 
-def select_ranked(member_totals: Select[Any]) -> Select[Any]:
+def select_ranked(member_totals: AnySelect) -> AnySelect:
     """Equal distances are ranked by average score, then by nickname."""
     totals = member_totals.selected_columns
     order = (totals.distance_km.desc(), totals.avg_score.desc().nulls_last(), User.nickname_key)
@@ -112,7 +117,7 @@ def get_all_time_leaderboard(viewer: CurrentUser) -> Leaderboard:
     return fetch_leaderboard(SELECT_ALL_TIME, viewer.id)
 
 
-def fetch_leaderboard(statement: Select[Any], viewer_id: UUID, **parameters: object) -> Leaderboard:
+def fetch_leaderboard(statement: AnySelect, viewer_id: UUID, **parameters: object) -> Leaderboard:
     rows = execute_statement(
         statement, viewer_id=viewer_id, row_limit=MAX_ENTRY_COUNT, **parameters
     )

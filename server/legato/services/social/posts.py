@@ -1,9 +1,8 @@
 """Drives as posts. The columns selected here are all that another user gets of a drive."""
 
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Integer, Row, Select, case, cast, exists, select
+from sqlalchemy import Integer, case, cast, exists, select
 
 from legato.core.errors import NotFoundError
 from legato.core.pagination import encode_cursor, split_page
@@ -21,6 +20,8 @@ from legato.services.social.statements import (
     TARGET_DRIVE_ID,
     TARGET_USER_ID,
     VIEWER_ID,
+    AnyRow,
+    AnySelect,
     build_page_parameters,
     execute_statement,
     is_before_cursor,
@@ -106,7 +107,7 @@ def list_user_posts(viewer_id: UUID, user_id: UUID, page: PageQuery) -> PostCard
     return fetch_card_page(SELECT_USER_CARDS, page, viewer_id=viewer_id, target_user_id=user_id)
 
 
-def fetch_card_page(statement: Select[Any], page: PageQuery, **parameters: object) -> PostCardPage:
+def fetch_card_page(statement: AnySelect, page: PageQuery, **parameters: object) -> PostCardPage:
     rows = execute_statement(statement, **parameters, **build_page_parameters(page)).all()
     rows, next_cursor = split_page(
         rows, page.limit, lambda row: encode_cursor(row.started_at, row.id)
@@ -115,7 +116,7 @@ def fetch_card_page(statement: Select[Any], page: PageQuery, **parameters: objec
     return PostCardPage.model_validate({"items": items, "next_cursor": next_cursor})
 
 
-def build_post_fields(row: Row[Any]) -> dict[str, object]:
+def build_post_fields(row: AnyRow) -> dict[str, object]:
     car = None
     if row.car_id is not None:
         car = {

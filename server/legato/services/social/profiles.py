@@ -1,9 +1,8 @@
 """A user's profile, counted from only the users and drives that the viewer may see."""
 
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, ScalarSelect, func, select, true
+from sqlalchemy import ScalarSelect, func, select, true
 
 from legato.core.errors import NotFoundError
 from legato.models.car import Car
@@ -14,7 +13,7 @@ from legato.models.user import User
 from legato.schemas.users import Profile, ProfileCar, ProfileDetails, PublicExposure
 from legato.services.media.urls import get_image_url, get_thumbnail_url
 from legato.services.social.drive_totals import TOTALS_COLUMNS, build_drive_totals
-from legato.services.social.statements import TARGET_USER_ID, VIEWER_ID, execute_statement
+from legato.services.social.statements import TARGET_USER_ID, VIEWER_ID, AnyRow, execute_statement
 from legato.services.social.user_rows import RELATED_USER_COLUMNS, build_related_user
 from legato.services.social.visibility import (
     Id,
@@ -120,7 +119,7 @@ def get_public_exposure(viewer_id: UUID) -> PublicExposure:
     return PublicExposure.model_validate(row)
 
 
-def build_profile_car(row: Row[Any]) -> ProfileCar:
+def build_profile_car(row: AnyRow) -> ProfileCar:
     return ProfileCar(
         id=row.id,
         make=row.make,

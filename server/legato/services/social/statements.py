@@ -16,6 +16,8 @@ from sqlalchemy import (
     DateTime,
     Executable,
     Integer,
+    Row,
+    Select,
     SQLColumnExpression,
     Uuid,
     bindparam,
@@ -27,6 +29,9 @@ from legato.core.extensions import db
 from legato.core.pagination import Keyset, decode_cursor
 from legato.schemas.base import PageQuery
 
+AnyRow = Row[*tuple[Any, ...]]
+AnySelect = Select[*tuple[Any, ...]]
+
 VIEWER_ID: BindParameter[UUID] = bindparam("viewer_id", type_=Uuid)
 TARGET_USER_ID: BindParameter[UUID] = bindparam("target_user_id", type_=Uuid)
 TARGET_DRIVE_ID: BindParameter[UUID] = bindparam("target_drive_id", type_=Uuid)
@@ -35,7 +40,9 @@ ROW_LIMIT: BindParameter[int] = bindparam("row_limit", type_=Integer)
 FIRST_PAGE_KEYSET = Keyset(datetime(9999, 1, 1, tzinfo=UTC), UUID(int=0))
 
 
-def execute_statement(statement: Executable, **parameters: object) -> CursorResult[Any]:
+def execute_statement(
+    statement: Executable, **parameters: object
+) -> CursorResult[*tuple[Any, ...]]:
     """Run `statement` in the current transaction, without the ORM's loading and flushing."""
     return db.session.connection().execute(statement, parameters)
 

@@ -1,8 +1,6 @@
 """The columns that describe a user to a viewer, and their conversion to schemas."""
 
-from typing import Any
-
-from sqlalchemy import Row, select
+from sqlalchemy import select
 from sqlalchemy.orm import aliased
 
 from legato.core.errors import ApiError, ErrorCode
@@ -11,7 +9,7 @@ from legato.models.user import User
 from legato.schemas.users import FollowStatus, RelatedUser, UserSummary
 from legato.services.authentication import CurrentUser
 from legato.services.media.urls import get_thumbnail_url
-from legato.services.social.statements import VIEWER_ID
+from legato.services.social.statements import VIEWER_ID, AnyRow
 from legato.services.social.visibility import is_following
 
 VIEWER_FOLLOW = aliased(Follow, name="viewer_follow")
@@ -28,13 +26,13 @@ RELATED_USER_COLUMNS = (
 )
 
 
-def build_user_summary(row: Row[Any]) -> UserSummary:
+def build_user_summary(row: AnyRow) -> UserSummary:
     return UserSummary(
         id=row.user_id, nickname=row.nickname, avatar_url=get_thumbnail_url(row.avatar_id)
     )
 
 
-def build_related_user(row: Row[Any]) -> RelatedUser:
+def build_related_user(row: AnyRow) -> RelatedUser:
     return RelatedUser(
         id=row.user_id,
         nickname=row.nickname,
