@@ -30,6 +30,8 @@ module.exports = {
     {
       displayName: 'node',
       testEnvironment: 'node',
+      // Jest's sandbox resolves globals through a proxy, which dominates numerical loops.
+      sandboxInjectedGlobals: ['Math', 'Number', 'Float64Array'],
       roots: ['<rootDir>'],
       modulePathIgnorePatterns: ['<rootDir>/server/'],
       testMatch: ['**/*.test.ts'],

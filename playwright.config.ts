@@ -12,7 +12,7 @@ export default defineConfig({
   use: {
     viewport: { width: 390, height: 844 },
     colorScheme: 'dark',
-    locale: 'en-DE',
+    locale: 'en-IE',
     timezoneId: 'Europe/Berlin',
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',

@@ -19,3 +19,8 @@ export async function openTab(
 ): Promise<void> {
   await page.getByRole('tab', { name, exact: true }).click();
 }
+
+export async function openSettings(page: Page): Promise<void> {
+  await openTab(page, 'Profile');
+  await pressButton(page, 'Settings');
+}

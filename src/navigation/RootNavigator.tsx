@@ -4,6 +4,7 @@ import { type ReactNode, useEffect } from 'react';
 import { useSession } from '../hooks/useSession';
 import { StorageFailureScreen } from '../screens/app/StorageFailureScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
+import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 import { SuspendedScreen } from '../screens/settings/SuspendedScreen';
 import { SignedInNavigator } from './SignedInNavigator';
 
@@ -19,5 +20,6 @@ export function RootNavigator(): ReactNode {
   if (status === 'failed') return <StorageFailureScreen />;
   if (!me) return <SignInScreen />;
   if (me.suspensionReason !== null) return <SuspendedScreen reason={me.suspensionReason} />;
+  if (!me.onboardingCompleted) return <OnboardingScreen />;
   return <SignedInNavigator />;
 }

@@ -6,6 +6,7 @@ import { hasErrorCode } from '../../api/apiError';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { useRequestErrorMessage } from '../../hooks/useRequestErrorMessage';
 import { useRequestCode, useSignIn } from '../../hooks/useSession';
+import { AppText } from '../common/AppText';
 import { InlineMessage } from '../common/InlineMessage';
 import { PillButton } from '../common/PillButton';
 import { SlowNotice } from '../common/SlowNotice';
@@ -61,6 +62,11 @@ export function CodeStep({
   return (
     <>
       <SignInLayout
+        footnote={
+          <AppText variant="caption" align="center">
+            {t('auth.promise')}
+          </AppText>
+        }
         submitButton={
           <PillButton
             label={t('auth.code.submit')}

@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { hasErrorCode } from '../../api/apiError';
 import { useRequestErrorMessage } from '../../hooks/useRequestErrorMessage';
 import { useRequestCode, useSession } from '../../hooks/useSession';
+import { LegalLinks } from '../app/LegalLinks';
+import { AppText } from '../common/AppText';
 import { PillButton } from '../common/PillButton';
 import { SlowNotice } from '../common/SlowNotice';
 import { StatusBanner } from '../common/StatusBanner';
@@ -31,6 +33,14 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactNo
   return (
     <>
       <SignInLayout
+        footnote={
+          <>
+            <AppText variant="caption" align="center">
+              {t('auth.agreement')}
+            </AppText>
+            <LegalLinks pages={['terms', 'privacy', 'support']} />
+          </>
+        }
         submitButton={
           <PillButton
             label={t('auth.email.submit')}

@@ -23,7 +23,7 @@ export function SignInHero(): ReactNode {
   return (
     <View style={[styles.hero, { paddingTop: insets.top }, isCollapsed && styles.collapsedHero]}>
       {!isCollapsed && (
-        <CarPhoto uri={null} style={StyleSheet.absoluteFill}>
+        <CarPhoto uri={null} style={styles.artwork}>
           <EdgeFade edge="bottom" height="22%" />
         </CarPhoto>
       )}
@@ -37,6 +37,8 @@ export function SignInHero(): ReactNode {
 
 const styles = StyleSheet.create({
   hero: { flexGrow: 1, marginHorizontal: -spacing.gutter },
+  // The dark foreground of the artwork continues behind the form.
+  artwork: { position: 'absolute', top: 0, right: 0, bottom: -90, left: 0 },
   collapsedHero: { justifyContent: 'center' },
   brand: { alignItems: 'center', gap: spacing.md, paddingVertical: spacing.lg },
   brandOverArtwork: { marginTop: spacing.xxxl },

@@ -1,22 +1,19 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { spacing } from '../../theme/tokens';
-import { LegalLinks } from '../app/LegalLinks';
-import { AppText } from '../common/AppText';
 import { Screen } from '../common/Screen';
 import { SignInHero } from './SignInHero';
 
 interface SignInLayoutProps {
   children: ReactNode;
   submitButton: ReactNode;
+  footnote: ReactNode;
 }
 
-export function SignInLayout({ children, submitButton }: SignInLayoutProps): ReactNode {
-  const { t } = useTranslation();
+export function SignInLayout({ children, submitButton, footnote }: SignInLayoutProps): ReactNode {
   const isKeyboardVisible = useIsKeyboardVisible();
 
   return (
@@ -25,17 +22,7 @@ export function SignInLayout({ children, submitButton }: SignInLayoutProps): Rea
       footer={
         <>
           {submitButton}
-          {!isKeyboardVisible && (
-            <View style={styles.legal}>
-              <AppText variant="caption" align="center">
-                {t('auth.promise')}
-              </AppText>
-              <AppText variant="caption" align="center">
-                {t('auth.agreement')}
-              </AppText>
-              <LegalLinks pages={['terms', 'privacy', 'support']} />
-            </View>
-          )}
+          {!isKeyboardVisible && <View style={styles.footnote}>{footnote}</View>}
         </>
       }
     >
@@ -48,5 +35,5 @@ export function SignInLayout({ children, submitButton }: SignInLayoutProps): Rea
 
 const styles = StyleSheet.create({
   form: { gap: spacing.md },
-  legal: { paddingTop: spacing.xs },
+  footnote: { paddingTop: spacing.xs },
 });

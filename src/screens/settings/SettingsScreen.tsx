@@ -13,6 +13,7 @@ import { SectionHeader } from '../../components/common/SectionHeader';
 import { AccountSettings } from '../../components/settings/AccountSettings';
 import { DefaultAudienceRow } from '../../components/settings/DefaultAudienceRow';
 import { DisplaySettings } from '../../components/settings/DisplaySettings';
+import { useBlockedUsers } from '../../hooks/social/useSafety';
 import { useEntitlements } from '../../hooks/useEntitlements';
 import { useCurrentPlan } from '../../hooks/useSubscription';
 import type { ScreenProps } from '../../navigation/routes';
@@ -23,6 +24,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { canExport } = useEntitlements();
+  const blockedCount = useBlockedUsers().firstPage?.totalCount;
   const plan = useCurrentPlan();
 
   return (
@@ -33,6 +35,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
         <MenuRow
           icon="ban-outline"
           label={t('settings.blockedUsers')}
+          value={blockedCount ? String(blockedCount) : undefined}
           onPress={() => navigation.navigate('BlockedUsers')}
         />
       </RowGroup>
