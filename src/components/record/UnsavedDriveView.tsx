@@ -40,7 +40,7 @@ export function UnsavedDriveView({ recording, ...handlers }: UnsavedDriveViewPro
   const footer = (
     <>
       <PillButton
-        label={t(saveFailure ? 'common.tryAgain' : 'record.save.confirm')}
+        label={t(saveFailure ? 'common.tryAgain' : 'record.save.review')}
         onPress={saveFailure ? handlers.onRetry : handlers.onSave}
       />
       <View style={styles.secondaryActions}>

@@ -67,6 +67,7 @@ export const record = {
     confirm: 'Save drive',
     keepRecording: 'Keep recording',
     resume: 'Resume',
+    review: 'Review and save',
     discard: 'Discard',
   },
   stopped: {
