@@ -1,13 +1,15 @@
-"""One JSON object per log line. Query strings, bodies and SQL parameters are never logged."""
+"""Logging. Query strings, bodies and SQL parameters are never logged."""
 
-import json
 import logging
 import re
+import sys
 import time
-from datetime import UTC, datetime
+from typing import TextIO
 from uuid import uuid4
 
 from flask import Flask, Response, g, has_request_context, request
+
+from legato.core.log_format import JsonFormatter
 
 REQUEST_ID_HEADER = "X-Request-Id"
 REQUEST_ID_PATTERN = re.compile(r"[\w-]{1,64}", re.ASCII)
@@ -15,26 +17,22 @@ REQUEST_ID_PATTERN = re.compile(r"[\w-]{1,64}", re.ASCII)
 request_logger = logging.getLogger("legato.request")
 
 
-class JsonFormatter(logging.Formatter):
-    def format(self, record: logging.LogRecord) -> str:
-        entry = {
-            "time": datetime.fromtimestamp(record.created, UTC).isoformat(timespec="milliseconds"),
-            "level": record.levelname,
-            "logger": record.name,
-            "message": record.getMessage(),
-            **getattr(record, "fields", {}),
-        }
-        if has_request_context() and "request_id" in g:
-            entry["request_id"] = g.request_id
-        if record.exc_info:
-            entry["exception"] = self.formatException(record.exc_info)
-        return json.dumps(entry)
+def add_request_id(record: logging.LogRecord) -> bool:
+    if has_request_context() and "request_id" in g:
+        record.fields = {**getattr(record, "fields", {}), "request_id": g.request_id}
+    return True
+
+
+def create_log_handler(stream: TextIO) -> logging.Handler:
+    handler = logging.StreamHandler(stream)
+    handler.addFilter(add_request_id)
+    handler.setFormatter(JsonFormatter())
+    return handler
 
 
 def configure_logging(log_level: str) -> None:
-    handler = logging.StreamHandler()
-    handler.setFormatter(JsonFormatter())
-    logging.basicConfig(level=log_level, handlers=[handler])
+    logging.basicConfig(level=log_level, handlers=[create_log_handler(sys.stderr)])
+    logging.captureWarnings(True)
 
 
 def register_request_logging(app: Flask) -> None:

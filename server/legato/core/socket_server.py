@@ -1,5 +1,6 @@
 """Binds Flask-SocketIO to the application."""
 
+from collections.abc import Callable
 from typing import Any
 
 from flask import Flask
@@ -12,6 +13,7 @@ from legato.core.settings import Settings
 
 # Clients send only their token and the id of the post that they have open.
 MAX_MESSAGE_BYTES = 16 * 1024
+POLL_INTERVAL_S = 1
 
 
 def configure_socket_server(app: Flask, settings: Settings, allowed_origins: str | None) -> None:
@@ -28,3 +30,16 @@ def configure_socket_server(app: Flask, settings: Settings, allowed_origins: str
         ),
     }
     socketio.init_app(app, **options)
+
+
+def close_sockets_when(is_shutting_down: Callable[[], bool]) -> None:
+    """Close the transports rather than the namespace, so that clients reconnect by themselves."""
+
+    def wait_and_close() -> None:
+        while not is_shutting_down():
+            socketio.sleep(POLL_INTERVAL_S)
+        engine = socketio.server.eio  # type: ignore[attr-defined]
+        for engine_id in list(engine.sockets):
+            socketio.start_background_task(engine.disconnect, engine_id)
+
+    socketio.start_background_task(wait_and_close)

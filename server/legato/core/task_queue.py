@@ -6,6 +6,7 @@ from functools import wraps
 from typing import ParamSpec
 
 from celery import Celery
+from celery.signals import setup_logging
 from flask import Flask
 from sqlalchemy.exc import OperationalError
 
@@ -21,6 +22,11 @@ REENQUEUE_DELAY = timedelta(seconds=30)
 P = ParamSpec("P")
 
 celery_app = Celery("legato")
+
+
+@setup_logging.connect
+def keep_application_logging(**_: object) -> None:
+    """Celery installs its own log handlers unless this signal has a receiver."""
 
 
 def configure_task_queue(app: Flask, settings: Settings) -> None:
@@ -44,7 +50,6 @@ def configure_task_queue(app: Flask, settings: Settings) -> None:
         task_publish_retry=False,
         task_time_limit=TASK_TIME_LIMIT_S,
         worker_enable_remote_control=False,
-        worker_hijack_root_logger=False,
         worker_prefetch_multiplier=1,
     )
 

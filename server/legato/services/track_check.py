@@ -13,6 +13,7 @@ from legato.core.clock import get_utc_now
 from legato.core.errors import AccountDeletedError, ApiError
 from legato.core.extensions import db
 from legato.core.task_queue import REENQUEUE_DELAY, enqueue_after_commit
+from legato.core.transactions import commit_transaction
 from legato.models.drive import Drive
 from legato.services.media.storage import FileVariant, get_file_path
 from legato.services.media.track_file import FixColumns, read_fix_columns
@@ -37,6 +38,8 @@ def check_track(drive_id: UUID) -> None:
     if drive is None or drive.track_id is None:
         return
 
+    # Reading a large track outlasts the time for which a transaction may be idle.
+    commit_transaction()
     is_plausible = is_distance_plausible(drive.owner_id, drive.track_id, drive.distance_m)
     try:
         lock_user(drive.owner_id)

@@ -8,7 +8,7 @@ from io import StringIO
 import pytest
 from flask.testing import FlaskClient
 
-from legato.core.logs import JsonFormatter
+from legato.core.logs import create_log_handler
 from tests.support.accounts import create_account, create_client
 from tests.support.client import read_json
 from tests.support.factories import create_drive, upload_image
@@ -21,8 +21,7 @@ def log(caplog: pytest.LogCaptureFixture) -> Iterator[StringIO]:
     caplog.set_level(logging.INFO)
     caplog.set_level(logging.WARNING, "mail.log")
     stream = StringIO()
-    handler = logging.StreamHandler(stream)
-    handler.setFormatter(JsonFormatter())
+    handler = create_log_handler(stream)
     logging.root.addHandler(handler)
     yield stream
     logging.root.removeHandler(handler)

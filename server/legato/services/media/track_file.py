@@ -1,33 +1,35 @@
 """Reads the track file: a ZIP archive whose `track.json` holds delta-coded integer columns."""
 
 import zlib
-from typing import IO, Annotated, Literal
+from array import array
+from collections.abc import Iterator, Sequence
+from typing import IO, NamedTuple
 from zipfile import ZIP_DEFLATED, ZIP_STORED, BadZipFile, ZipFile, ZipInfo
 
-from pydantic import BaseModel, Field, ValidationError
+import ijson
 
 from legato.core.errors import ErrorCode, FieldError
 from legato.core.http import BYTES_PER_MB
 
 ENTRY_NAME = "track.json"
+SUPPORTED_VERSION = 1
 MAX_EXPANDED_MB = 200
+MAX_NESTING_DEPTH = 8
+# Two months of driving, and 120 MB of columns.
+MAX_FIX_COUNT = 5_000_000
 # What `zipfile` raises on damaged, encrypted or exotic archives.
 ARCHIVE_ERRORS = (BadZipFile, EOFError, KeyError, OSError, RuntimeError, ValueError, zlib.error)
 
-Column = Annotated[list[Annotated[int, Field(ge=-(2**53), le=2**53)]], Field(fail_fast=True)]
+# The key in each enclosing object, and None for each enclosing array.
+JsonPath = tuple[object, ...]
 
 
-class FixColumns(BaseModel):
+class FixColumns(NamedTuple):
     """Each value is the difference from the one before: milliseconds and microdegrees."""
 
-    t: Column
-    lat: Column
-    lon: Column
-
-
-class TrackFile(BaseModel):
-    version: Literal[1]
-    fixes: FixColumns
+    t: Sequence[int]
+    lat: Sequence[int]
+    lon: Sequence[int]
 
 
 class InvalidTrackError(FieldError):
@@ -47,19 +49,14 @@ def check_track_archive(file: IO[bytes]) -> None:
 
 def read_fix_columns(file: IO[bytes]) -> FixColumns:
     try:
-        with ZipFile(file) as archive:
-            entry = get_track_entry(archive)
-            # An explicit size bounds the expansion of an entry that understates its own.
-            with archive.open(entry) as content:
-                fixes = TrackFile.model_validate_json(content.read(entry.file_size)).fixes
-    except (*ARCHIVE_ERRORS, ValidationError) as error:
+        with ZipFile(file) as archive, archive.open(get_track_entry(archive)) as content:
+            return parse_fix_columns(content)
+    except (*ARCHIVE_ERRORS, OverflowError, ijson.JSONError) as error:
         raise InvalidTrackError from error
-    if not len(fixes.t) == len(fixes.lat) == len(fixes.lon):
-        raise InvalidTrackError
-    return fixes
 
 
 def get_track_entry(archive: ZipFile) -> ZipInfo:
+    """`zipfile` stops reading an entry at the size that is checked here."""
     entry = archive.getinfo(ENTRY_NAME)
     if entry.compress_type not in (ZIP_DEFLATED, ZIP_STORED):
         raise InvalidTrackError
@@ -67,3 +64,36 @@ def get_track_entry(archive: ZipFile) -> ZipInfo:
         message = f"The expanded track exceeds the limit of {MAX_EXPANDED_MB} MB."
         raise FieldError(ErrorCode.PAYLOAD_TOO_LARGE, "file", message, status=413)
     return entry
+
+
+def parse_fix_columns(content: IO[bytes]) -> FixColumns:
+    version = None
+    columns: dict[JsonPath, array[int]] = {
+        ("fixes", name, None): array("q") for name in FixColumns._fields
+    }
+    for path, value in stream_json_values(content):
+        if path == ("version",):
+            version = value
+        elif (column := columns.get(path)) is not None:
+            if not isinstance(value, int) or len(column) == MAX_FIX_COUNT:
+                raise InvalidTrackError
+            column.append(value)
+    if version != SUPPORTED_VERSION or len(set(map(len, columns.values()))) != 1:
+        raise InvalidTrackError
+    return FixColumns(*columns.values())
+
+
+def stream_json_values(content: IO[bytes]) -> Iterator[tuple[JsonPath, object]]:
+    """Parsed whole, a track at the size limit would take gigabytes of memory."""
+    path: JsonPath = ()
+    for event, value in ijson.basic_parse(content, buf_size=BYTES_PER_MB, use_float=True):
+        if event in ("start_map", "start_array"):
+            if len(path) == MAX_NESTING_DEPTH:
+                raise InvalidTrackError
+            path = (*path, None)
+        elif event in ("end_map", "end_array"):
+            path = path[:-1]
+        elif event == "map_key":
+            path = (*path[:-1], value)
+        else:
+            yield path, value
