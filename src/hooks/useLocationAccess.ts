@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 
 import type { LocationAccess } from '../platform/location';
 import {
@@ -26,6 +26,7 @@ export interface LocationAccessControls {
 export function useLocationAccess(): LocationAccessControls {
   const { location, lifecycle, links } = useDevice();
   const [access, setAccess] = useState<LocationAccess | null>(null);
+  const pendingRequestRef = useRef<Promise<LocationAccess>>(null);
   const problem = access && findLocationProblem(access);
 
   const refreshAccess = useCallback(() => location.getAccess().then(setAccess), [location]);
@@ -42,7 +43,11 @@ export function useLocationAccess(): LocationAccessControls {
     problem,
     refreshAccess,
     async requestAccess() {
-      const newAccess = await requestPreciseLocation(location);
+      // A double tap must not open a second system dialog.
+      pendingRequestRef.current ??= requestPreciseLocation(location).finally(() => {
+        pendingRequestRef.current = null;
+      });
+      const newAccess = await pendingRequestRef.current;
       setAccess(newAccess);
       return findLocationProblem(newAccess);
     },

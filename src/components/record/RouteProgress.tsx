@@ -8,6 +8,7 @@ import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useTheme } from '../../theme/ThemeProvider';
 import { spacing } from '../../theme/tokens';
 import { createProjection, createSvgPath } from '../../utils/routeProjection';
+import { IconCircle } from '../common/IconCircle';
 import { MapBackdrop } from './MapBackdrop';
 
 interface RouteProgressProps {
@@ -30,7 +31,8 @@ export function RouteProgress({ polyline, progress }: RouteProgressProps): React
   const [start, tip] = [finishedPoints.at(0), finishedPoints.at(-1)];
 
   return (
-    <MapBackdrop onLayout={handleLayout}>
+    <MapBackdrop onLayout={handleLayout} style={styles.backdrop}>
+      {polyline?.length === 0 && <IconCircle name="car-sport-outline" size={88} />}
       {start && tip && width > 0 && (
         <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
           <G
@@ -57,3 +59,5 @@ export function RouteProgress({ polyline, progress }: RouteProgressProps): React
     </MapBackdrop>
   );
 }
+
+const styles = StyleSheet.create({ backdrop: { alignItems: 'center', justifyContent: 'center' } });

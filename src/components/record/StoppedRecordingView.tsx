@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -13,6 +13,9 @@ import { ElapsedTimer } from './ElapsedTimer';
 import { SaveSheet } from './SaveSheet';
 import { UnsavedDriveView } from './UnsavedDriveView';
 
+/** The sheet opens where Stop was, so a double tap could otherwise pick an audience. */
+const DOUBLE_TAP_INTERVAL_MS = 300;
+
 export function StoppedRecordingView({ recording }: { recording: UnsavedRecording }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -21,7 +24,13 @@ export function StoppedRecordingView({ recording }: { recording: UnsavedRecordin
   const { phase, failure, isRecovered } = useRecordingState((state) => state);
   const [isSaveSheetOpen, setIsSaveSheetOpen] = useState(!isRecovered && !failure);
   const [isDiscardSheetOpen, setIsDiscardSheetOpen] = useState(false);
+  const [isDoubleTapPossible, setIsDoubleTapPossible] = useState(true);
   const { carId, audience } = recording;
+
+  useEffect(() => {
+    const timeout = setTimeout(() => setIsDoubleTapPossible(false), DOUBLE_TAP_INTERVAL_MS);
+    return () => clearTimeout(timeout);
+  }, []);
 
   async function resumeRecording() {
     const problem = await requestAccess();
@@ -47,7 +56,7 @@ export function StoppedRecordingView({ recording }: { recording: UnsavedRecordin
         />
       )}
       <SaveSheet
-        isOpen={isSaveSheetOpen}
+        isOpen={isSaveSheetOpen && !isDoubleTapPossible}
         recording={recording}
         onClose={() => setIsSaveSheetOpen(false)}
         onSave={(choices) => service.save(choices)}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useWeekSummary } from '../../hooks/record/useWeekSummary';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -15,10 +15,12 @@ import { Numeral } from '../common/Numeral';
 import { StatRow } from '../common/StatRow';
 
 const CARD_HEIGHT = 164;
+const NARROW_WINDOW_WIDTH = 360;
 
 export function WeekSummaryCard({ onPress }: { onPress: () => void }): ReactNode {
   const { t } = useTranslation();
   const format = useFormatters();
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   const { summary, today } = useWeekSummary();
   if (!summary) return <LoadingPlaceholder height={CARD_HEIGHT} radius={radii.card} />;
 
@@ -32,10 +34,11 @@ export function WeekSummaryCard({ onPress }: { onPress: () => void }): ReactNode
       <View style={styles.top}>
         <View style={styles.distance}>
           <AppText variant="label">{t('record.week.title')}</AppText>
-          <Numeral {...distance} size={44} />
+          <Numeral {...distance} size={isNarrow ? 28 : 44} />
         </View>
         <BarChart
           height={46}
+          barWidth={isNarrow ? 10 : 12}
           accessibilityLabel={t('record.week.chart')}
           bars={summary.days.map(({ date, distanceM }, index) => ({
             key: date,

@@ -38,7 +38,7 @@ export const record = {
   },
   unsaved: {
     title: 'You have an unsaved drive',
-    message: 'Save or discard it to start a new one.',
+    message: 'Save or discard it first.',
     open: 'Review',
   },
   notification: {
@@ -103,7 +103,7 @@ export const record = {
     },
     save: {
       storageFull: {
-        title: 'Your phone is out of space',
+        title: 'No room to save it',
         message: 'Your recording is safe. Free up some storage, then try again.',
       },
       unexpected: {

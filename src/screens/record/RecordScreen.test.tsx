@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { FakeLocationState } from '../../../dev/fakes/FakeLocationService';
 import {
@@ -54,6 +54,18 @@ describe('location access', () => {
     await pressControl('Start recording');
 
     expect(await screen.findByRole('button', { name: 'Stop recording' })).toBeOnTheScreen();
+  });
+
+  test('a double tap on Start opens one permission dialog', async () => {
+    const { device } = await openRecord({ permission: 'undetermined' });
+    const requestPermission = jest.spyOn(device.location, 'requestForegroundPermission');
+    const startButton = await screen.findByRole('button', { name: 'Start recording' });
+
+    fireEvent.press(startButton);
+    fireEvent.press(startButton);
+
+    await screen.findByRole('button', { name: 'Stop recording' });
+    expect(requestPermission).toHaveBeenCalledTimes(1);
   });
 
   test('the explanation closes when the user returns with access granted', async () => {

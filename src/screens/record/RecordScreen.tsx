@@ -15,6 +15,7 @@ import { StartButton } from '../../components/record/StartButton';
 import { WeekSummaryCard } from '../../components/record/WeekSummaryCard';
 import { ContourBackdrop } from '../../components/route/ContourBackdrop';
 import { useCarChoice } from '../../hooks/record/useCarChoice';
+import { useHasUnsavedRecording } from '../../hooks/record/useHasUnsavedRecording';
 import { useRecordingService, useRecordingState } from '../../hooks/record/useRecording';
 import { useDevice } from '../../hooks/useDevice';
 import { useLocationAccess } from '../../hooks/useLocationAccess';
@@ -25,7 +26,7 @@ export function RecordScreen({ navigation }: ScreenProps<'Record'>): ReactNode {
   const { t } = useTranslation();
   const { haptics } = useDevice();
   const service = useRecordingService();
-  const hasRecording = useRecordingState(({ recording }) => recording !== null);
+  const hasRecording = useHasUnsavedRecording();
   const isStarting = useRecordingState(({ phase }) => phase === 'starting');
   const { access, problem, refreshAccess, requestAccess } = useLocationAccess();
   const carChoice = useCarChoice();

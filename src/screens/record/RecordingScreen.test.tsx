@@ -62,6 +62,17 @@ describe('while recording', () => {
     expect(getState(phone).phase).toBe('recording');
   });
 
+  test('keeps Stop on the screen when the account is suspended', async () => {
+    const { account, device, user } = await openActiveRecording();
+    user.me.suspensionReason = 'Spam';
+
+    await account.profile.refresh();
+    device.clock.advanceTimeMs(5000);
+
+    await screen.findByText('00:05');
+    expect(await findStopButton()).toBeOnTheScreen();
+  });
+
   test('reports a full disk', async () => {
     const { device } = await openActiveRecording();
     device.disk.isFull = true;
