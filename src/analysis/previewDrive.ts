@@ -1,5 +1,5 @@
 import { buildGpsTrack } from './fixes/buildGpsTrack';
-import { buildThumbnailRoute } from './route/buildRoutes';
+import { buildOwnerRoutes } from './route/buildRoutes';
 import type { Recording } from './samples';
 import { continueImmediately } from './scheduling';
 import { computeDriveLength, isTooShortToScore } from './statistics/computeStatistics';
@@ -7,7 +7,7 @@ import type { DriveSummary, YieldControl } from './types';
 
 export interface DrivePreview extends Pick<
   DriveSummary,
-  'distanceM' | 'movingTimeS' | 'thumbnailPolyline'
+  'distanceM' | 'movingTimeS' | 'polyline' | 'thumbnailPolyline'
 > {
   isTooShort: boolean;
 }
@@ -21,7 +21,7 @@ export async function previewDrive(
   const length = computeDriveLength(track);
   return {
     ...length,
-    thumbnailPolyline: await buildThumbnailRoute(track, yieldControl),
+    ...(await buildOwnerRoutes(track, yieldControl)),
     isTooShort: isTooShortToScore(length),
   };
 }

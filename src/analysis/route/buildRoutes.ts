@@ -56,12 +56,15 @@ async function encodeRoute(route: Route, maxPointCount: number, yieldControl: Yi
   return (await limitPointCount(route, maxPointCount, yieldControl)).map(encodePolyline);
 }
 
-export async function buildThumbnailRoute(track: GpsTrack, yieldControl: YieldControl) {
-  return encodeRoute(
-    await traceRoute(track, yieldControl),
-    MAX_THUMBNAIL_POINT_COUNT,
-    yieldControl,
-  );
+export async function buildOwnerRoutes(
+  track: GpsTrack,
+  yieldControl: YieldControl,
+): Promise<Pick<DriveRoutes, 'polyline' | 'thumbnailPolyline'>> {
+  const route = await traceRoute(track, yieldControl);
+  return {
+    polyline: await encodeRoute(route, MAX_ROUTE_POINT_COUNT, yieldControl),
+    thumbnailPolyline: await encodeRoute(route, MAX_THUMBNAIL_POINT_COUNT, yieldControl),
+  };
 }
 
 export async function buildRoutes(

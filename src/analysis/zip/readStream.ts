@@ -2,12 +2,6 @@ import type JSZip from 'jszip';
 
 import type { YieldControl } from '../types';
 
-/** Level 6 takes several times as long in an interpreter, for a file that is a fifth smaller. */
-export const FAST_DEFLATE = {
-  compression: 'DEFLATE',
-  compressionOptions: { level: 1 },
-} as const satisfies JSZip.JSZipGeneratorOptions;
-
 /**
  * Reads a jszip stream, awaiting `yieldControl` after each chunk. jszip schedules its work with
  * setImmediate, which is a microtask in React Native, so it would otherwise block until it ends.
@@ -46,18 +40,23 @@ export function readStream<Chunk>(
   });
 }
 
+export function createZipStream(zip: JSZip): JSZip.JSZipStreamHelper<Uint8Array> {
+  return zip.generateInternalStream({
+    type: 'uint8array',
+    compression: 'DEFLATE',
+    // Level 6 takes several times as long in an interpreter, for a slightly smaller file.
+    compressionOptions: { level: 1 },
+    // Otherwise jszip emits nothing, and so never pauses, until an entry is complete.
+    streamFiles: true,
+  });
+}
+
 export async function generateZipBytes(
   zip: JSZip,
   yieldControl: YieldControl,
 ): Promise<Uint8Array> {
   const chunks: Uint8Array[] = [];
-  // Without streamFiles, jszip emits nothing, and so never pauses, until an entry is complete.
-  const stream = zip.generateInternalStream({
-    ...FAST_DEFLATE,
-    type: 'uint8array',
-    streamFiles: true,
-  });
-  await readStream(stream, yieldControl, (chunk) => chunks.push(chunk));
+  await readStream(createZipStream(zip), yieldControl, (chunk) => chunks.push(chunk));
   const bytes = new Uint8Array(chunks.reduce((length, chunk) => length + chunk.length, 0));
   let offset = 0;
   for (const chunk of chunks) {
