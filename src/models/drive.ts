@@ -1,6 +1,9 @@
 import type { DriveSummary, Moment as AnalyzedMoment } from '../analysis/types';
 import type { UploadState } from './upload';
 
+/** The server enforces the same limit. */
+export const MAX_TITLE_LENGTH = 80;
+
 export type Audience = 'private' | 'followers' | 'everyone';
 
 export interface Moment extends AnalyzedMoment {

@@ -52,7 +52,8 @@ export function createNumeralStyle(fontSize: number): TextStyle {
   return {
     fontFamily: fontSize >= 24 ? fontFamilies.black : fontFamilies.extraBold,
     fontSize,
-    lineHeight: Math.round(fontSize * 1.2),
+    // A fixed line height would clip a numeral that shrinks to fit, and pad one that has a unit.
+    includeFontPadding: false,
     letterSpacing: fontSize * -0.01,
     fontVariant: ['tabular-nums'],
   };

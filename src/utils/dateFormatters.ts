@@ -36,6 +36,8 @@ export interface DateFormatters {
   shortRelativeTime(instant: Instant): string;
   /** The drive's title, or one derived from its local start, such as "Sunday morning drive". */
   driveTitle(drive: TitledDrive): string;
+  /** As `driveTitle`, deriving only "Sunday morning". */
+  shortDriveTitle(drive: TitledDrive): string;
 }
 
 interface FormatterOptions {
@@ -80,6 +82,11 @@ export function createDateFormatters({ t, localeTag, clock }: FormatterOptions):
     return dayCount === 1 ? t('common.yesterday') : formatDate(instant, timeZone);
   }
 
+  function formatPartOfWeek({ startedAt, timeZone }: TitledDrive) {
+    const partOfDay = getPartOfDay(getLocalHour(startedAt, timeZone));
+    return t(`common.partOfWeek.${partOfDay}`, { weekday: formatWeekday(startedAt, timeZone) });
+  }
+
   function formatRelativeTime(instant: Instant, style: 'long' | 'short') {
     const minutes = Math.floor((clock.getTimeMs() - new Date(instant).getTime()) / 60_000);
     const hours = Math.floor(minutes / 60);
@@ -110,10 +117,8 @@ export function createDateFormatters({ t, localeTag, clock }: FormatterOptions):
     },
     relativeTime: (instant) => formatRelativeTime(instant, 'long'),
     shortRelativeTime: (instant) => formatRelativeTime(instant, 'short'),
-    driveTitle({ title, startedAt, timeZone }) {
-      if (title) return title;
-      const partOfDay = getPartOfDay(getLocalHour(startedAt, timeZone));
-      return t(`common.driveTitle.${partOfDay}`, { weekday: formatWeekday(startedAt, timeZone) });
-    },
+    driveTitle: (drive) =>
+      drive.title || t('common.driveTitle', { partOfWeek: formatPartOfWeek(drive) }),
+    shortDriveTitle: (drive) => drive.title || formatPartOfWeek(drive),
   };
 }

@@ -2,19 +2,28 @@ import { choosePinSides } from './pinPlacement';
 
 const PIN = { x: 100, y: 100 };
 
+function createHorizontalRoute(y: number) {
+  return [0, 80, 120, 200].map((x) => ({ x, y }));
+}
+
 test('a pill stands above its point by default', () => {
-  expect(choosePinSides([PIN], [PIN])).toEqual(['above']);
+  expect(choosePinSides([PIN], createHorizontalRoute(100))).toEqual(['above']);
 });
 
 test('a pill hangs below its point when it would cover the route', () => {
-  expect(choosePinSides([PIN], [PIN, { x: 110, y: 70 }])).toEqual(['below']);
+  expect(choosePinSides([PIN], createHorizontalRoute(70))).toEqual(['below']);
 });
 
 test('a pill covers the route rather than another pill', () => {
-  const routeBelow = [
-    { x: 100, y: 130 },
-    { x: 105, y: 135 },
-  ];
+  expect(choosePinSides([PIN, { x: 110, y: 100 }], createHorizontalRoute(130))).toEqual([
+    'above',
+    'below',
+  ]);
+});
 
-  expect(choosePinSides([PIN, { x: 110, y: 100 }], routeBelow)).toEqual(['above', 'below']);
+test('a pill covers the route rather than the dot of another pin', () => {
+  expect(choosePinSides([PIN, { x: 110, y: 70 }], createHorizontalRoute(130))).toEqual([
+    'below',
+    'above',
+  ]);
 });

@@ -6,7 +6,6 @@ import { useLayoutSize } from '../../hooks/useLayoutSize';
 import type { ColorName } from '../../theme/colors';
 import { useTheme } from '../../theme/ThemeProvider';
 import { createSvgPath, type Point } from '../../utils/routeProjection';
-import { AppText } from '../common/AppText';
 import { createScale, findNearestIndex, getRange } from './chartScale';
 
 const VERTICAL_PADDING = 8;
@@ -20,7 +19,7 @@ interface GForceTraceProps {
   color: ColorName;
   height: number;
   /** The part of the trace above it is drawn in `color`. */
-  threshold?: { valueG: number; label: string };
+  thresholdG?: number;
   accessibilityLabel: string;
 }
 
@@ -29,25 +28,20 @@ export function GForceTrace({
   halfWindowS,
   color,
   height,
-  threshold,
+  thresholdG = 0,
   accessibilityLabel,
 }: GForceTraceProps): ReactNode {
   const { colors } = useTheme();
   const clipId = useId();
   const [{ width }, handleLayout] = useLayoutSize();
-  const rangeG = getRange([
-    0,
-    MIN_RANGE_G,
-    (threshold?.valueG ?? 0) * 1.3,
-    ...points.map(({ y }) => y),
-  ]);
+  const rangeG = getRange([0, MIN_RANGE_G, thresholdG, ...points.map(({ y }) => y)]);
   const scaleX = createScale({ min: -halfWindowS, max: halfWindowS }, 0, width);
   const scaleY = createScale(rangeG, height - VERTICAL_PADDING, VERTICAL_PADDING);
   const positions = points.map(({ x, y }) => ({ x: scaleX(x), y: scaleY(y) }));
   const linePath = createSvgPath(positions);
   const areaPath = `${linePath}V${scaleY(0)}H${positions[0].x}Z`;
   const momentPosition = positions[findNearestIndex(points, 0)];
-  const guideY = scaleY(threshold?.valueG ?? 0);
+  const guideY = scaleY(thresholdG);
   const line = { d: linePath, fill: 'none', strokeWidth: 1.8, strokeLinejoin: 'round' } as const;
 
   return (
@@ -69,7 +63,7 @@ export function GForceTrace({
           strokeDasharray={[4, 4]}
         />
         <Path {...line} stroke={colors.secondaryText} />
-        {threshold && (
+        {thresholdG > 0 && (
           <>
             <Defs>
               <ClipPath id={clipId}>
@@ -91,21 +85,10 @@ export function GForceTrace({
           strokeWidth={2}
         />
       </Svg>
-      {threshold && (
-        <AppText
-          variant="footnote"
-          color="secondaryText"
-          allowFontScaling={false}
-          style={[styles.thresholdLabel, { bottom: height - guideY + 2 }]}
-        >
-          {threshold.label}
-        </AppText>
-      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   plot: { position: 'absolute' },
-  thresholdLabel: { position: 'absolute', right: 0 },
 });

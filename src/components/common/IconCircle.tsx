@@ -14,7 +14,8 @@ interface IconCircleProps {
 
 export function IconCircle({ name, color = 'accentText', size = 44 }: IconCircleProps): ReactNode {
   const { colors } = useTheme();
-  const backgroundColor = applyOpacity(colors[color], 0.14);
+  // The light theme's accentText is dark enough for text, which makes its tint brown.
+  const backgroundColor = applyOpacity(colors[color === 'accentText' ? 'accent' : color], 0.14);
 
   return (
     <View style={[styles.circle, { width: size, height: size, backgroundColor }]}>

@@ -40,7 +40,7 @@ export function NavigationBar({
       ) : (
         <>
           <View style={styles.side}>{backButton}</View>
-          <View style={styles.titleGroup}>
+          <View style={[styles.titleGroup, !trailing && styles.wideTitleGroup]}>
             {title ? (
               <AppText
                 role="heading"
@@ -71,5 +71,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   side: { flex: 1, flexDirection: 'row', alignItems: 'center', minWidth: MIN_TOUCH_SIZE },
   trailing: { justifyContent: 'flex-end' },
   titleGroup: { maxWidth: '46%', alignItems: 'center' },
+  wideTitleGroup: { maxWidth: '70%' },
   customContent: { flex: 1, paddingLeft: spacing.sm, paddingRight: spacing.md },
 }));

@@ -11,6 +11,8 @@ import { SheetModal } from './SheetModal';
 interface SheetProps {
   isOpen: boolean;
   onClose: () => void;
+  /** Called when the sheet has slid into view, which is the time to focus a field in it. */
+  onOpened?: () => void;
   title?: string;
   titleVariant?: 'heading' | 'title';
   subtitle?: string;
@@ -31,6 +33,7 @@ export function Sheet({ isOpen, ...props }: SheetProps): ReactNode {
 
 function OpenSheet({
   onClose,
+  onOpened,
   title,
   titleVariant = 'heading',
   subtitle,
@@ -64,6 +67,7 @@ function OpenSheet({
         onCloseRequest={requestClose}
         isSwipeEnabled={isDismissible && !hasUnsavedText}
         hasScrim={hasScrim}
+        onOpened={onOpened}
       >
         {title ? (
           <View style={styles.header}>

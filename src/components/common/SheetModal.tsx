@@ -13,11 +13,13 @@ import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { ForcedTheme, useTheme } from '../../theme/ThemeProvider';
 import { radii, spacing } from '../../theme/tokens';
+import { useSheetRegistration } from './SheetProvider';
 
 interface SheetModalProps {
   children: ReactNode;
   /** Called for a swipe down, a press on the scrim and Android's back button. */
   onCloseRequest: () => void;
+  onOpened?: () => void;
   isSwipeEnabled: boolean;
   hasScrim?: boolean;
 }
@@ -26,6 +28,7 @@ interface SheetModalProps {
 export function SheetModal({
   children,
   onCloseRequest,
+  onOpened,
   isSwipeEnabled,
   hasScrim = true,
 }: SheetModalProps): ReactNode {
@@ -53,6 +56,7 @@ export function SheetModal({
   }, []);
 
   useHardwareBack(onCloseRequest);
+  useSheetRegistration();
 
   const renderBackdrop = useCallback(
     (props: BottomSheetBackdropProps) => (
@@ -87,6 +91,7 @@ export function SheetModal({
       backdropComponent={renderBackdrop}
       backgroundStyle={styles.background}
       handleIndicatorStyle={styles.handle}
+      onChange={(index) => index === 0 && onOpened?.()}
       onDismiss={requestClose}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
@@ -108,7 +113,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
   scrim: { backgroundColor: colors.scrim },
   background: {
     marginHorizontal: -1,
-    borderRadius: radii.sheet,
+    borderRadius: 0,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.card,

@@ -56,9 +56,10 @@ function CategoryScore({ category, score, pointsLost = null, movingTimeS }: Cate
         )}
       </View>
       <ProgressBar progress={(score ?? 0) / 100} color={getScoreColor(score ?? 0)} height={5} />
-      {pointsPerHour !== null && (
+      {movingTimeS !== undefined && (
         <AppText variant="footnote" style={styles.rate}>
-          {t('common.score.pointsPerHour', { rate: format.points(pointsPerHour) })}
+          {pointsPerHour !== null &&
+            t('common.score.pointsPerHour', { rate: format.points(pointsPerHour) })}
         </AppText>
       )}
     </View>
@@ -99,15 +100,17 @@ export function ScoreBreakdown({
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', gap: 14, paddingVertical: 14 },
+  card: { flexDirection: 'row', gap: 10, paddingVertical: 14 },
   category: { flex: 1, gap: spacing.xs },
   scoreLine: {
+    flexGrow: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',
     columnGap: 6,
     minHeight: 34,
   },
-  notMeasured: { alignSelf: 'center', marginTop: 10, flexShrink: 1 },
-  rate: { marginTop: spacing.xs },
+  notMeasured: { marginTop: 10, flexShrink: 1 },
+  // An empty line keeps the bar of an unmeasured category level with the others.
+  rate: { minHeight: 14, marginTop: spacing.xs },
 });

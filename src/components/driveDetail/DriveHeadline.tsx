@@ -12,6 +12,8 @@ import { PressableScale } from '../common/PressableScale';
 import { DriveScore } from '../drive/DriveScore';
 
 const COMPACT_WINDOW_WIDTH = 360;
+/** A longer title would take more than two lines beside the ring, so it gets the full width. */
+const MAX_INLINE_TITLE_LENGTH = 30;
 
 interface DriveHeadlineProps {
   drive: Drive;
@@ -26,40 +28,50 @@ export function DriveHeadline({
 }: DriveHeadlineProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormatters();
-  const isCompact = useWindowDimensions().width < COMPACT_WINDOW_WIDTH;
+  const { width, fontScale } = useWindowDimensions();
   const { startedAt, endedAt, timeZone } = drive;
+  const isCompact = width < COMPACT_WINDOW_WIDTH;
+  const title = format.driveTitle(drive);
+  const isTitleInline = title.length * fontScale <= MAX_INLINE_TITLE_LENGTH;
+
+  const titleButton = (
+    <PressableScale
+      accessibilityHint={t('drives.detail.editTitleHint')}
+      onPress={onEditTitle}
+      style={styles.titleGroup}
+    >
+      <AppText variant="heading">{title}</AppText>
+      <AppText variant="caption">
+        {t('drives.detail.period', {
+          date: format.date(startedAt, timeZone),
+          start: format.time(startedAt, timeZone),
+          end: format.time(endedAt, timeZone),
+        })}
+      </AppText>
+    </PressableScale>
+  );
 
   return (
-    <View style={styles.headline}>
-      <View style={styles.textGroup}>
-        <PressableScale
-          accessibilityHint={t('drives.detail.editTitleHint')}
-          onPress={onEditTitle}
-          style={styles.titleGroup}
-        >
-          <AppText variant="heading">{format.driveTitle(drive)}</AppText>
-          <AppText variant="caption">
-            {t('drives.detail.period', {
-              date: format.date(startedAt, timeZone),
-              start: format.time(startedAt, timeZone),
-              end: format.time(endedAt, timeZone),
-            })}
-          </AppText>
-        </PressableScale>
-        {drive.source === 'imported' && (
-          <Badge label={t('drives.imported')} tone="neutral" style={styles.badge} />
+    <View>
+      {!isTitleInline && titleButton}
+      <View style={styles.figures}>
+        <View style={styles.textGroup}>
+          {isTitleInline && titleButton}
+          {drive.source === 'imported' && (
+            <Badge label={t('drives.imported')} tone="neutral" style={styles.badge} />
+          )}
+          <Numeral {...format.distance(drive.distanceM)} size={isCompact ? 44 : 56} />
+        </View>
+        {drive.flowScore !== null && (
+          <DriveScore drive={drive} size={isCompact ? 100 : 116} isAnimated={isScoreAnimated} />
         )}
-        <Numeral {...format.distance(drive.distanceM)} size={isCompact ? 44 : 56} />
       </View>
-      {drive.flowScore !== null && (
-        <DriveScore drive={drive} size={isCompact ? 100 : 116} isAnimated={isScoreAnimated} />
-      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  headline: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  figures: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   textGroup: { flex: 1, gap: spacing.xs },
   titleGroup: { gap: 2 },
   badge: { alignSelf: 'flex-start', marginTop: 2 },

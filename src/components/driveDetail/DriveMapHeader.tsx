@@ -9,7 +9,7 @@ import { InlineMessage } from '../common/InlineMessage';
 import { MomentMap } from '../moments/MomentMap';
 
 /** Room for a pin's pill around the route. The top also clears the floating buttons. */
-const ROUTE_MARGIN = 52;
+const ROUTE_MARGIN = 46;
 const BUTTON_ROW_HEIGHT = 40;
 
 interface DriveMapHeaderProps extends Omit<ComponentProps<typeof MomentMap>, 'padding'> {

@@ -63,6 +63,6 @@ export function DriveSections({
 
 const styles = StyleSheet.create({
   sections: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
-  overview: { gap: spacing.md },
+  overview: { gap: spacing.md, marginBottom: spacing.sm },
   dropdowns: { flexDirection: 'row', gap: spacing.sm },
 });

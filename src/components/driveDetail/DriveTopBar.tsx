@@ -72,7 +72,7 @@ export function DriveTopBar({
       style={[styles.bar, { paddingTop: insets.top }]}
     >
       <NavigationBar
-        title={format.driveTitle(drive)}
+        title={format.shortDriveTitle(drive)}
         subtitle={
           drive.flowScore === null ? distance : t(scoreKey, { distance, score: drive.flowScore })
         }

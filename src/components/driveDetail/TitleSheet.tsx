@@ -5,13 +5,11 @@ import { StyleSheet } from 'react-native';
 
 import { useUpdateDrive } from '../../hooks/useDrives';
 import { useFormatters } from '../../hooks/useFormatters';
-import type { Drive } from '../../models/drive';
+import { type Drive, MAX_TITLE_LENGTH } from '../../models/drive';
 import { spacing } from '../../theme/tokens';
 import { PillButton } from '../common/PillButton';
 import { Sheet } from '../common/Sheet';
 import { TextField } from '../common/TextField';
-
-const MAX_TITLE_LENGTH = 80;
 
 interface TitleSheetProps {
   drive: Drive;
@@ -23,7 +21,7 @@ export function TitleSheet({ drive, onClose }: TitleSheetProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormatters();
   const updateDrive = useUpdateDrive();
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit, formState, setFocus } = useForm({
     defaultValues: { title: drive.title ?? '' },
   });
 
@@ -39,6 +37,7 @@ export function TitleSheet({ drive, onClose }: TitleSheetProps): ReactNode {
       isOpen
       onClose={onClose}
       title={t('drives.title.heading')}
+      onOpened={() => setFocus('title')}
       hasUnsavedText={formState.isDirty}
     >
       <Controller
@@ -55,7 +54,7 @@ export function TitleSheet({ drive, onClose }: TitleSheetProps): ReactNode {
             onSubmitEditing={() => void saveTitle()}
             maxLength={MAX_TITLE_LENGTH}
             returnKeyType="done"
-            autoFocus
+            ref={field.ref}
             hasCounter
           />
         )}

@@ -59,12 +59,15 @@ export function WeeklyDistanceCard({ insights }: { insights: Insights }): ReactN
       <Divider />
       <StatRow
         statistics={[
-          { label: t('insights.distance.total'), ...format.distance(insights.distanceM, 0) },
+          { label: t('insights.distance.total'), ...format.distance(insights.distanceM) },
           {
             label: t('insights.distance.weeklyAverage'),
-            ...format.distance(insights.avgWeeklyDistanceM, 0),
+            ...format.distance(insights.avgWeeklyDistanceM),
           },
-          { label: t('insights.distance.drives'), value: format.number(insights.driveCount) },
+          {
+            label: t('insights.distance.drives', { count: insights.driveCount }),
+            value: format.number(insights.driveCount),
+          },
         ]}
       />
     </Card>

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { BRAKING_THRESHOLD_G } from '../../analysis/events/detectEvents';
 import { getForceTrace, TRACE_RADIUS_MS } from '../../analysis/track/series';
@@ -43,17 +44,18 @@ export function MomentTrace({ drive, moment }: MomentTraceProps): ReactNode {
   const type = getMomentType(moment);
   const label = t(`drives.moment.${type}.trace`);
   const points = trackQuery.data && getTracePoints(trackQuery.data, moment);
-
-  const brakingThreshold = {
-    valueG: BRAKING_THRESHOLD_G,
-    label: t('drives.moment.smoothLimit', { limit: format.number(BRAKING_THRESHOLD_G, 2) }),
-  };
+  const isBraking = type === 'braking';
 
   return (
     <Card style={styles.card}>
-      <AppText variant="label" style={styles.label}>
-        {label}
-      </AppText>
+      <View style={styles.heading}>
+        <AppText variant="label">{label}</AppText>
+        {isBraking && (
+          <AppText variant="footnote" color="secondaryText">
+            {t('drives.moment.smoothLimit', { limit: format.number(BRAKING_THRESHOLD_G, 2) })}
+          </AppText>
+        )}
+      </View>
       {!points && <TrackStatus query={trackQuery} height={CONTENT_HEIGHT} />}
       {points?.length === 0 && <AppText variant="caption">{t('drives.moment.noTrace')}</AppText>}
       {points && points.length > 0 && (
@@ -63,7 +65,7 @@ export function MomentTrace({ drive, moment }: MomentTraceProps): ReactNode {
             halfWindowS={HALF_WINDOW_S}
             color={momentAppearances[type].color}
             height={TRACE_HEIGHT}
-            threshold={type === 'braking' ? brakingThreshold : undefined}
+            thresholdG={isBraking ? BRAKING_THRESHOLD_G : undefined}
             accessibilityLabel={t('drives.moment.traceDescription', {
               label,
               peak: format.number(getRange(points.map(({ y }) => Math.abs(y))).max, 2),
@@ -84,5 +86,10 @@ export function MomentTrace({ drive, moment }: MomentTraceProps): ReactNode {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   card: { paddingVertical: spacing.md, backgroundColor: colors.background },
-  label: { marginBottom: spacing.sm },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    marginBottom: spacing.sm,
+  },
 }));

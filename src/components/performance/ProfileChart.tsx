@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormatters } from '../../hooks/useFormatters';
@@ -6,7 +7,7 @@ import type { ColorName } from '../../theme/colors';
 import { spacing } from '../../theme/tokens';
 import type { Point } from '../../utils/routeProjection';
 import { AreaChart } from '../charts/AreaChart';
-import { createTicks, type ValueRange } from '../charts/chartScale';
+import { createTicks, getRange, type ValueRange } from '../charts/chartScale';
 import { AppText } from '../common/AppText';
 
 const CHART_HEIGHT = 64;
@@ -25,7 +26,9 @@ interface ProfileChartProps {
 }
 
 export function ProfileChart({ label, note, unit, ...chartProps }: ProfileChartProps): ReactNode {
+  const { t } = useTranslation();
   const format = useFormatters();
+  const { min, max } = getRange(chartProps.points.map(({ y }) => y));
   const yTicks = createTicks(chartProps.yRange, TICK_COUNT).map((value) => ({
     value,
     label: format.number(value),
@@ -40,7 +43,17 @@ export function ProfileChart({ label, note, unit, ...chartProps }: ProfileChartP
         </AppText>
         <AppText variant="footnote">{unit}</AppText>
       </View>
-      <AreaChart {...chartProps} yTicks={yTicks} height={CHART_HEIGHT} accessibilityLabel={label} />
+      <AreaChart
+        {...chartProps}
+        yTicks={yTicks}
+        height={CHART_HEIGHT}
+        accessibilityLabel={t('drives.performance.chartDescription', {
+          label,
+          unit,
+          min: format.number(min),
+          max: format.number(max),
+        })}
+      />
     </View>
   );
 }

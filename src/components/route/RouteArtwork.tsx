@@ -57,7 +57,7 @@ export function RouteArtwork({
   return (
     <View aria-hidden style={styles.frame}>
       <ContourBackdrop hasLand />
-      <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
+      <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`} style={styles.road}>
         <Path
           d={ROAD_PATH}
           fill="none"
@@ -113,6 +113,7 @@ const useStyles = createThemedStyles(({ colors, mapColors }) => ({
     borderWidth: 1,
     borderColor: colors.border,
   },
+  road: { position: 'absolute' },
   markBox: {
     position: 'absolute',
     width: MARK_BOX_SIZE,

@@ -84,7 +84,6 @@ export const drives = {
     showMore: 'Show {{count}} more',
     showFewer: 'Show fewer',
     none: { title: 'Nothing cost points', message: 'Not one rough moment was measured.' },
-    failed: 'Moments didn’t load',
   },
   moment: {
     position: 'Moment {{index}} of {{count}}',
@@ -148,11 +147,10 @@ export const drives = {
     speed: 'Speed',
     speedNote: ' · never affects your score',
     elevation: 'Elevation',
-    noElevation: 'No elevation was recorded.',
     scrubHint: 'Drag along the charts to follow the route',
     scrubber: 'Position along the drive',
     position: 'Selected position',
-    chartDescription: '{{label}} from {{min}} to {{max}}',
+    chartDescription: '{{label}} along the drive, from {{min}} to {{max}} {{unit}}',
     peaks: 'G-force peaks',
     plotDescription: 'Plot of the forces during the drive',
     outerRing: 'Outer ring is {{limit}} g',
@@ -169,7 +167,6 @@ export const drives = {
     heading: 'Name this drive',
     label: 'Title',
     hint: 'Leave it empty to use the day and time.',
-    tooLong: 'Use at most {{max}} characters.',
   },
   delete: {
     title: 'Delete this drive?',

@@ -9,13 +9,13 @@ export const insights = {
     driveCount_other: '{{count}} drives',
     total: 'Total',
     weeklyAverage: 'Per week',
-    drives: 'Drives',
+    drives_one: 'Drive',
+    drives_other: 'Drives',
   },
   trends: {
     title: 'Points lost per hour',
     caption: 'Lower is smoother',
     unit: 'pts/h',
-    recentPeriod: 'Last {{count}} weeks',
     better: '{{percent}}% fewer',
     worse: '{{rate}} more',
     steady: 'Steady',
@@ -45,6 +45,5 @@ export const insights = {
     message_one: 'Record {{count}} more scored drive to see what’s improving and what to practise.',
     message_other:
       'Record {{count}} more scored drives to see what’s improving and what to practise.',
-    progress: 'Scored drives so far',
   },
 } as const;

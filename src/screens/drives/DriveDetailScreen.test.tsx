@@ -52,7 +52,7 @@ describe('the summary', () => {
   test('shows the points lost per hour', async () => {
     await openDrive({ summary: { brakePointsLost: 3.5, movingTimeS: 1800 } });
 
-    expect(screen.getByText('−7 an hour')).toBeOnTheScreen();
+    expect(screen.getByText('−7 pts/h')).toBeOnTheScreen();
   });
 
   test('labels a drive without motion samples as braking only', async () => {
