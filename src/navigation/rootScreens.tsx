@@ -6,6 +6,8 @@ import { PaywallScreen } from '../screens/pro/PaywallScreen';
 import { CarFormScreen } from '../screens/garage/CarFormScreen';
 import { CommentsScreen } from '../screens/feed/CommentsScreen';
 import { PostScreen } from '../screens/feed/PostScreen';
+import { ExportScreen } from '../screens/export/ExportScreen';
+import { ImportScreen } from '../screens/import/ImportScreen';
 import { Stack } from './stack';
 
 /** Registered in the root stack only, so they cover the tab bar. */
@@ -44,5 +46,7 @@ export const rootScreens = (
     />
     <Stack.Screen name="Comments" component={CommentsScreen} />
     <Stack.Screen name="Post" component={PostScreen} />
+    <Stack.Screen name="Export" component={ExportScreen} />
+    <Stack.Screen name="Import" component={ImportScreen} />
   </Stack.Group>
 );

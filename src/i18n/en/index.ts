@@ -12,6 +12,8 @@ import { profile } from './profile';
 import { safety } from './safety';
 import { social } from './social';
 import { navigation } from './navigation';
+import { dataExport } from './dataExport';
+import { gpxImport } from './gpxImport';
 import { record } from './record';
 
 export const en = {
@@ -30,4 +32,6 @@ export const en = {
   pro,
   settings,
   record,
+  dataExport,
+  gpxImport,
 } as const;
