@@ -33,5 +33,5 @@ export async function stopRecording(page: Page): Promise<void> {
 
 export async function saveRecording(page: Page): Promise<void> {
   await pressButton(page, 'Save drive');
-  await expect(getVisibleText(page, 'Moving time')).toBeVisible();
+  await expect(getVisibleText(page, /^Moving time$/)).toBeVisible();
 }

@@ -30,7 +30,14 @@ export const FakeTerrain = memo(function FakeTerrain({
       />
       <Svg viewBox="0 0 400 400" preserveAspectRatio="xMidYMid slice" style={styles.layer}>
         {ROAD_PATHS.map((path) => (
-          <Path key={path} d={path} fill="none" stroke={colors.road} strokeWidth={1.4} />
+          <Path
+            key={path}
+            d={path}
+            fill="none"
+            stroke={colors.road}
+            strokeWidth={1.4}
+            vectorEffect="non-scaling-stroke"
+          />
         ))}
       </Svg>
     </>

@@ -16,7 +16,7 @@ export function ProcessingView({ recording }: { recording: UnsavedRecording }): 
 
   return (
     <Screen isEdgeToEdge>
-      <RouteProgress polyline={preview?.thumbnailPolyline} progress={progress} />
+      <RouteProgress polyline={preview?.polyline} progress={progress} />
       <Explanation title={t('record.processing.title')} message={t('record.processing.message')} />
       <ProgressBar
         progress={progress}

@@ -66,7 +66,7 @@ export function UnsavedDriveView({ recording, ...handlers }: UnsavedDriveViewPro
   return (
     <View style={styles.view}>
       <Screen isEdgeToEdge footer={footer}>
-        <RouteProgress polyline={preview?.thumbnailPolyline} progress={1} />
+        <RouteProgress polyline={preview?.polyline} progress={1} />
         <AppText variant="caption" align="center">
           {`${format.day(recording.startedAtMs, recording.timeZone)} · ${summaryText}`}
         </AppText>
