@@ -5,6 +5,8 @@ import { ApiError } from './apiError';
 import type { CommentAdded, CommentDeleted, LikeEvent } from './socialTypes';
 
 const CONNECT_TIMEOUT_MS = 15_000;
+/** Refreshing the token either replaces it or ends the session for the right reason. */
+const REFUSED_TOKEN_CODES = ['unauthorized', 'account_deleted'];
 
 export interface ServerEvents {
   'like.added'(event: LikeEvent): void;
@@ -38,29 +40,32 @@ export function createSocket(
 /** Rejects with an ApiError: `unauthorized` for a refused token, otherwise a connection error. */
 export function connectSocket(socket: EventSocket, signal: AbortSignal): Promise<void> {
   return new Promise((resolve, reject) => {
-    function failConnection(error: ApiError): void {
-      signal.removeEventListener('abort', cancelConnection);
-      reject(error);
+    function finishConnecting(error?: ApiError): void {
+      signal.removeEventListener('abort', handleAbort);
+      socket.io.off('close', handleClose);
+      if (!error) return resolve();
       socket.disconnect();
+      reject(error);
     }
 
-    function cancelConnection(): void {
-      failConnection(new ApiError('cancelled', 'The socket connection was cancelled'));
+    function handleAbort(): void {
+      finishConnecting(new ApiError('cancelled', 'The socket connection was cancelled'));
     }
 
-    if (signal.aborted) return cancelConnection();
-    signal.addEventListener('abort', cancelConnection);
-    socket.once('connect', () => {
-      signal.removeEventListener('abort', cancelConnection);
-      resolve();
-    });
-    socket.once('connect_error', ({ message }) => {
-      const code = message === 'unauthorized' ? message : 'network_error';
-      failConnection(new ApiError(code, `The socket connection failed: ${message}`));
-    });
     // A transport that closes during the handshake emits no `connect_error`.
-    socket.io.once('close', (reason) => {
-      failConnection(new ApiError('network_error', `The socket transport closed: ${reason}`));
+    function handleClose(reason: string): void {
+      // After a refusal the client closes the transport itself, and `connect_error` follows.
+      if (reason === 'forced close') return;
+      finishConnecting(new ApiError('network_error', `The socket transport closed: ${reason}`));
+    }
+
+    if (signal.aborted) return handleAbort();
+    signal.addEventListener('abort', handleAbort);
+    socket.io.on('close', handleClose);
+    socket.once('connect', () => finishConnecting());
+    socket.once('connect_error', ({ message }) => {
+      const code = REFUSED_TOKEN_CODES.includes(message) ? 'unauthorized' : 'network_error';
+      finishConnecting(new ApiError(code, `The socket connection failed: ${message}`));
     });
     socket.connect();
   });

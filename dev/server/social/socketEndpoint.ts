@@ -18,6 +18,7 @@ export interface ScriptedEvent {
 
 export interface SocketEndpoint {
   countConnections(): number;
+  listWatchedDriveIds(): string[];
   /** Disconnects every socket, as the real server does when an access token expires. */
   disconnectAll(): void;
   close(): void;
@@ -58,7 +59,13 @@ export function attachSocketEndpoint(
     }
   });
 
+  io.on('connection', (socket) =>
+    socket.on('post.watch', ({ driveId }) => (socket.data.watchedDriveId = driveId)),
+  );
+
   return {
+    listWatchedDriveIds: () =>
+      [...io.of('/').sockets.values()].flatMap((socket) => socket.data.watchedDriveId ?? []),
     countConnections: () => io.of('/').sockets.size,
     disconnectAll: () => io.disconnectSockets(true),
     close() {

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useCommentActions } from '../../hooks/social/useComments';
+import { useFailureHaptic } from '../../hooks/social/useFailureHaptic';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { ThreadComment } from '../../services/social/commentThread';
@@ -50,6 +51,7 @@ export const CommentListItem = memo(function CommentListItem({
   const navigation = useNavigation();
   const { retryComment } = useCommentActions();
   const { author, body, createdAt, delivery } = comment;
+  useFailureHaptic(comment.id, delivery === 'failed');
   const content = (
     <>
       <View style={styles.titleLine}>

@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import type { PostCard } from '../../api/socialTypes';
 import { useOpenSafetySheet } from '../../hooks/social/useSafetySheet';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useAccountServices } from '../../hooks/useServices';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
@@ -22,11 +23,10 @@ export const DriveCard = memo(function DriveCard({ post }: { post: PostCard }): 
   const navigation = useNavigation();
   const { accountId } = useAccountServices();
   const openSafetySheet = useOpenSafetySheet();
+  const isNarrow = useIsNarrowScreen();
   const { id: driveId, author } = post;
-  const terrain = [
-    t('feed.card.cornerCount', { count: post.cornerCount }),
-    t('feed.card.elevationGain', { elevation: format.elevation(post.elevGainM).text }),
-  ];
+  const corners = t('feed.card.cornerCount', { count: post.cornerCount });
+  const climb = t('feed.card.elevationGain', { elevation: format.elevation(post.elevGainM).text });
 
   return (
     <Card isPadded={false}>
@@ -50,7 +50,7 @@ export const DriveCard = memo(function DriveCard({ post }: { post: PostCard }): 
       )}
       <PostActions post={post} style={styles.actions}>
         <AppText variant="caption" align="right" numberOfLines={2} style={styles.terrain}>
-          {terrain.join(' · ')}
+          {isNarrow ? corners : `${corners} · ${climb}`}
         </AppText>
       </PostActions>
     </Card>

@@ -12,6 +12,7 @@ import Animated, {
 
 import type { PostCard } from '../../api/socialTypes';
 import { useEngagement, useLikeActions } from '../../hooks/social/useEngagement';
+import { useFailureHaptic } from '../../hooks/social/useFailureHaptic';
 import { useFormatters } from '../../hooks/useFormatters';
 import { durationsMs, MIN_TOUCH_SIZE, spacing, spring } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
@@ -35,6 +36,7 @@ export function PostActions({ post, children, style }: PostActionsProps): ReactN
   const navigation = useNavigation();
   const { isLiked, likeCount, commentCount, hasLikeFailed } = useEngagement(post);
   const { toggleLike, retryLike } = useLikeActions(post);
+  useFailureHaptic(post.id, hasLikeFailed);
   const heartScale = useSharedValue(1);
   const heartStyle = useAnimatedStyle(() => ({ transform: [{ scale: heartScale.get() }] }));
 

@@ -40,7 +40,7 @@ function DeleteCommentSheet({ comment, onClose }: { comment: ThreadComment; onCl
  * everyone else can report it. `onEdit` receives the text of an unsent comment that was withdrawn.
  */
 export function useCommentOptions(
-  driveOwnerId: string | undefined,
+  driveOwnerId?: string,
   onEdit?: (body: string) => void,
 ): CommentOptions {
   const { t } = useTranslation();

@@ -11,9 +11,9 @@ import { Card } from '../common/Card';
 import { CarPhoto } from '../common/CarPhoto';
 import { Numeral } from '../common/Numeral';
 
-/** With more cars than fit, part of the next tile shows that the row scrolls. */
-const MAX_FITTING_TILE_COUNT = 3;
-const SCROLLING_TILE_COUNT = 2.8;
+const MIN_TILE_WIDTH = 108;
+/** With more cars than fit, this much of the next tile shows that the row scrolls. */
+const PARTIAL_TILE_FRACTION = 0.3;
 
 interface CarTilesProps {
   cars: ComparedCar[];
@@ -24,7 +24,8 @@ interface CarTilesProps {
 export function CarTiles({ cars, onPress }: CarTilesProps): ReactNode {
   const { t } = useTranslation();
   const rowWidth = useWindowDimensions().width - 2 * spacing.gutter + spacing.sm;
-  const tileCount = cars.length > MAX_FITTING_TILE_COUNT ? SCROLLING_TILE_COUNT : cars.length;
+  const fittingCount = Math.floor(rowWidth / (MIN_TILE_WIDTH + spacing.sm));
+  const tileCount = Math.min(cars.length, fittingCount + PARTIAL_TILE_FRACTION);
   const isSingleCar = cars.length === 1;
 
   return (

@@ -61,7 +61,7 @@ export function EditableAvatar(): ReactNode {
           size={PROFILE_AVATAR_SIZE}
         />
         <View style={styles.badge}>
-          <Icon name="pencil" size={13} color="background" />
+          <Icon name="camera" size={13} color="background" />
         </View>
       </PressableScale>
       <ActionSheet

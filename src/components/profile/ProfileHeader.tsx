@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { FollowRelation } from '../../api/socialTypes';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { Numeral } from '../common/Numeral';
@@ -24,6 +25,7 @@ interface ProfileHeaderProps {
 
 function Count({ label, count, onPress }: { label: string; count?: number; onPress?: () => void }) {
   const format = useFormatters();
+  const isNarrow = useIsNarrowScreen();
   const Container = onPress ? PressableScale : View;
   return (
     <Container
@@ -33,7 +35,7 @@ function Count({ label, count, onPress }: { label: string; count?: number; onPre
       style={styles.count}
     >
       <Numeral value={count === undefined ? '–' : format.number(count)} size={20} />
-      <AppText variant="label" numberOfLines={1} adjustsFontSizeToFit style={styles.label}>
+      <AppText variant={isNarrow ? 'footnote' : 'label'} numberOfLines={1} adjustsFontSizeToFit>
         {label}
       </AppText>
     </Container>
@@ -85,5 +87,4 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     minHeight: MIN_TOUCH_SIZE,
   },
-  label: { letterSpacing: 0.4 },
 });

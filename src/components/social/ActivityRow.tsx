@@ -50,7 +50,7 @@ export function ActivityRow({ activity }: { activity: Activity }): ReactNode {
             color={comment ? 'secondaryText' : undefined}
             numberOfLines={2}
           >
-            {t(`social.activity.kind.${kind}`, { body: comment?.body })}
+            {t(`social.activity.kind.${kind}`, { body: comment?.body ?? '' })}
           </AppText>
         </View>
         {drive && <RouteThumbnail polyline={drive.thumbnailPolyline} size={44} />}

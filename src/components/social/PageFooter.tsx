@@ -10,11 +10,10 @@ import { TextLink } from '../common/TextLink';
 
 interface PageFooterProps {
   pagination: Pagination;
-  /** Shows a link with this label, for a list that does not load more by scrolling. */
   loadMoreLabel?: string;
 }
 
-/** The progress or failure of the next page. Renders nothing after the last one. */
+/** The link to the next page, its progress or its failure. Renders nothing after the last one. */
 export function PageFooter({ pagination, loadMoreLabel }: PageFooterProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -35,7 +34,7 @@ export function PageFooter({ pagination, loadMoreLabel }: PageFooterProps): Reac
         </>
       );
     }
-    return loadMoreLabel ? <TextLink label={loadMoreLabel} onPress={loadMore} /> : null;
+    return <TextLink label={loadMoreLabel ?? t('social.loadMore')} onPress={loadMore} />;
   }
 
   return <View style={styles.footer}>{renderContent()}</View>;

@@ -10,8 +10,8 @@ import type {
   RelatedUser,
 } from '../../api/socialTypes';
 import type { EngagementStore } from '../../services/social/engagementStore';
+import { removeCachedItems } from './pagedData';
 import { socialKeys } from './socialKeys';
-import { removeCachedItems } from './usePagedQuery';
 
 /* Removes blocked and reported content from every cached screen without waiting for a refetch. */
 

@@ -7,8 +7,8 @@ import {
   type EngagementStore,
   selectConfirmedEngagement,
 } from '../../services/social/engagementStore';
+import { type PagedData, takePages } from './pagedData';
 import { socialKeys } from './socialKeys';
-import { type PagedData, takePages } from './usePagedQuery';
 
 /** 40 cards. Android's AsyncStorage holds 6 MB in total, and the outbox shares it. */
 export const MAX_CACHED_FEED_PAGE_COUNT = 2;

@@ -4,7 +4,11 @@ import { useStore } from 'zustand';
 
 import { type CommentPath, getComments } from '../../api/posts';
 import type { PostCard } from '../../api/socialTypes';
-import { buildCommentThread, type ThreadComment } from '../../services/social/commentThread';
+import {
+  buildCommentThread,
+  convertQueuedComment,
+  type ThreadComment,
+} from '../../services/social/commentThread';
 import { useAccountServices } from '../useServices';
 import { socialKeys } from './socialKeys';
 import { useShowActionError } from './useActionError';
@@ -52,6 +56,15 @@ export function useCommentThread(driveId: string): CommentThread {
     [driveId, items, loadSequence, changes, queuedEntries, viewer],
   );
   return { ...state, comments };
+}
+
+/** The user's comments that the server refused, on any drive. */
+export function useRefusedComments(): ThreadComment[] {
+  const { comments } = useAccountServices().social;
+  const viewer = useViewer();
+  return useStore(comments.queue.store, (state) => state.entries)
+    .filter(({ errorCode }) => errorCode !== null)
+    .flatMap((entry) => convertQueuedComment(entry, viewer) ?? []);
 }
 
 export function useCommentActions(): CommentActions {

@@ -23,14 +23,10 @@ import type {
   UserSummary,
 } from '../../api/socialTypes';
 import { useAccountServices, useApi } from '../useServices';
+import { removeCachedItems, updateCachedItems } from './pagedData';
 import { socialKeys } from './socialKeys';
 import { useShowActionError } from './useActionError';
-import {
-  type PagedList,
-  removeCachedItems,
-  updateCachedItems,
-  usePagedQuery,
-} from './usePagedQuery';
+import { type PagedList, usePagedQuery } from './usePagedQuery';
 
 const FOLLOW_MUTATION_KEY = ['follow'];
 
@@ -137,7 +133,7 @@ export function useDecideFollower(): UseMutationResult<void, Error, FollowerDeci
       }
       invalidateAfterFollowChange(queryClient);
     },
-    onError: showActionError,
+    onError: (error) => showActionError(error),
     // Also after an error: the request may have been cancelled meanwhile.
     onSettled: () => void queryClient.invalidateQueries({ queryKey: socialKeys.notifications }),
   });

@@ -1,16 +1,8 @@
-import {
-  type InfiniteData,
-  keepPreviousData,
-  type QueryClient,
-  type QueryKey,
-  useInfiniteQuery,
-} from '@tanstack/react-query';
+import { keepPreviousData, type QueryKey, useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import type { Page, PageRequest } from '../../api/socialTypes';
 import { type RemoteState, useRemoteState } from './useRemoteQuery';
-
-export type PagedData<Item> = InfiniteData<Page<Item>, string | null>;
 
 export interface Pagination {
   hasMore: boolean;
@@ -55,6 +47,13 @@ export function usePagedQuery<ItemPage extends Page<unknown>>({
   const state = useRemoteState(queryKey, query);
   const pages = state.status === 'ready' ? query.data?.pages : undefined;
 
+  // By default `fetchNextPage` cancels a refetch, which would leave the earlier pages stale.
+  async function loadNextPage(): Promise<void> {
+    if (!query.hasNextPage || query.isFetchingNextPage) return;
+    if (query.isFetching) await query.refetch({ cancelRefetch: false });
+    await query.fetchNextPage({ cancelRefetch: false });
+  }
+
   return {
     ...state,
     items: useMemo(() => pages?.flatMap((page) => page.items) ?? [], [pages]),
@@ -62,38 +61,6 @@ export function usePagedQuery<ItemPage extends Page<unknown>>({
     hasMore: query.hasNextPage,
     isLoadingMore: query.isFetchingNextPage,
     hasLoadMoreFailed: query.isFetchNextPageError,
-    loadMore() {
-      if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
-    },
+    loadMore: () => void loadNextPage(),
   };
-}
-
-/** Rewrites each page of every cached list whose key starts with `queryKey`. */
-export function updateCachedItems<Item>(
-  queryClient: QueryClient,
-  queryKey: QueryKey,
-  updateItems: (items: Item[]) => Item[],
-): void {
-  queryClient.setQueriesData<PagedData<Item>>(
-    { queryKey },
-    (data) =>
-      data && {
-        ...data,
-        pages: data.pages.map((page) => ({ ...page, items: updateItems(page.items) })),
-      },
-  );
-}
-
-export function removeCachedItems<Item>(
-  queryClient: QueryClient,
-  queryKey: QueryKey,
-  isRemoved: (item: Item) => boolean,
-): void {
-  updateCachedItems<Item>(queryClient, queryKey, (items) =>
-    items.filter((item) => !isRemoved(item)),
-  );
-}
-
-export function takePages<Item>(data: PagedData<Item>, pageCount: number): PagedData<Item> {
-  return { pages: data.pages.slice(0, pageCount), pageParams: data.pageParams.slice(0, pageCount) };
 }

@@ -5,9 +5,10 @@ import { getFeed, getPost, getUserPosts } from '../../api/posts';
 import type { Page, Post, PostCard } from '../../api/socialTypes';
 import type { EngagementStore } from '../../services/social/engagementStore';
 import { useAccountServices } from '../useServices';
+import { type PagedData, removeCachedItems, takePages } from './pagedData';
 import { MAX_CACHED_FEED_PAGE_COUNT } from './persistedQueries';
 import { socialKeys } from './socialKeys';
-import { type PagedData, type PagedList, takePages, usePagedQuery } from './usePagedQuery';
+import { type PagedList, usePagedQuery } from './usePagedQuery';
 import { type RemoteState, useRemoteQuery } from './useRemoteQuery';
 
 export interface RemotePost extends RemoteState {
@@ -79,6 +80,12 @@ export function usePost(driveId: string): RemotePost {
   });
   useEffect(() => social.liveUpdates.watchPost(driveId), [social, driveId]);
 
-  if (state.status === 'unavailable') return { ...state, post: undefined, card: undefined };
+  const isUnavailable = state.status === 'unavailable';
+  useEffect(() => {
+    if (!isUnavailable) return;
+    removeCachedItems<PostCard>(queryClient, socialKeys.postLists, ({ id }) => id === driveId);
+  }, [queryClient, driveId, isUnavailable]);
+
+  if (isUnavailable) return { ...state, post: undefined, card: undefined };
   return { ...state, post, card: post ?? findCachedCard(queryClient, driveId) };
 }

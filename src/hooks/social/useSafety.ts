@@ -15,8 +15,9 @@ import {
   removeCachedUser,
   type SocialCache,
 } from './hiddenContent';
+import { removeCachedItems } from './pagedData';
 import { socialKeys } from './socialKeys';
-import { type PagedList, removeCachedItems, usePagedQuery } from './usePagedQuery';
+import { type PagedList, usePagedQuery } from './usePagedQuery';
 
 /** Returns a function that edits the cached screens, then refetches them. */
 function useEditSocialCache(): (editCache: (cache: SocialCache) => void) => Promise<void> {

@@ -50,6 +50,7 @@ export const feed = {
     title: 'Comments',
     error: 'Couldn’t load the comments',
     empty: { title: 'No comments yet', message: 'Be the first to say something.' },
+    refused: 'Comments not sent',
     earlier: 'Show earlier comments',
     offline: 'You can still write one. We’ll send it later.',
     input: 'Add a comment',

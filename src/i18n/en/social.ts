@@ -1,5 +1,6 @@
 export const social = {
   goBack: 'Go back',
+  loadMore: 'Show more',
   loadMoreError: 'Couldn’t load more.',
   loadingMore: 'Loading more',
   unavailable: 'That’s no longer available.',

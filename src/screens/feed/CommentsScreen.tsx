@@ -10,6 +10,7 @@ import { Screen } from '../../components/common/Screen';
 import { CommentComposer } from '../../components/feed/CommentComposer';
 import { CommentListHeader } from '../../components/feed/CommentListHeader';
 import { CommentListItem } from '../../components/feed/CommentListItem';
+import { RefusedComments } from '../../components/feed/RefusedComments';
 import { useCommentOptions } from '../../components/feed/useCommentOptions';
 import { RemoteFallback } from '../../components/social/RemoteFallback';
 import { useRefreshControl } from '../../components/social/useRefreshControl';
@@ -89,6 +90,12 @@ export function CommentsScreen({ route }: ScreenProps<'Comments'>): ReactNode {
           state={card ? thread : postState}
           errorTitle={t('feed.comments.error')}
           unavailable={t('feed.post.unavailable', { returnObjects: true })}
+        />
+      )}
+      {!isAvailable && (
+        <RefusedComments
+          comments={thread.comments.filter(({ errorCode }) => errorCode !== null)}
+          style={styles.list}
         />
       )}
       {sheets}

@@ -7,10 +7,12 @@ import { EmptyView } from '../../components/common/EmptyView';
 import { NavigationBar } from '../../components/common/NavigationBar';
 import { Screen } from '../../components/common/Screen';
 import { SectionHeader } from '../../components/common/SectionHeader';
+import { RefusedComments } from '../../components/feed/RefusedComments';
 import { ActivityRow } from '../../components/social/ActivityRow';
 import { FollowRequests } from '../../components/social/FollowRequests';
 import { RemoteList } from '../../components/social/RemoteList';
 import { useActivity } from '../../hooks/social/useActivity';
+import { useRefusedComments } from '../../hooks/social/useComments';
 import type { GroupedActivity } from '../../services/social/activityGroups';
 
 function GroupedActivityRow({ activity, startedGroup }: GroupedActivity) {
@@ -34,7 +36,9 @@ function GroupedActivityRow({ activity, startedGroup }: GroupedActivity) {
 export function ActivityScreen(): ReactNode {
   const { t } = useTranslation();
   const { activity, requests } = useActivity();
-  const hasNoRequests = requests.status === 'ready' && requests.items.length === 0;
+  const refusedComments = useRefusedComments();
+  const isHeaderEmpty =
+    requests.status === 'ready' && requests.items.length === 0 && refusedComments.length === 0;
 
   return (
     <Screen isScrollable={false} header={<NavigationBar title={t('social.activity.title')} />}>
@@ -43,10 +47,15 @@ export function ActivityScreen(): ReactNode {
         keyExtractor={(item) => item.activity.id}
         renderItem={({ item }) => <GroupedActivityRow {...item} />}
         ItemSeparatorComponent={null}
-        ListHeaderComponent={<FollowRequests requests={requests} />}
+        ListHeaderComponent={
+          <>
+            <RefusedComments comments={refusedComments} />
+            <FollowRequests requests={requests} />
+          </>
+        }
         errorTitle={t('social.activity.error')}
         empty={
-          hasNoRequests ? (
+          isHeaderEmpty ? (
             <EmptyView
               icon="notifications-outline"
               title={t('social.activity.empty.title')}

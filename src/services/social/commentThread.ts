@@ -27,6 +27,17 @@ export function countRemainingCharacters(body: string): number {
   return MAX_COMMENT_LENGTH - [...body.trim()].length;
 }
 
+/** Returns null for a comment that was discarded. */
+export function convertQueuedComment(
+  { id, payload: { driveId, draft }, hasFailedAttempt, errorCode }: OutboxEntry<QueuedComment>,
+  author: UserSummary,
+): ThreadComment | null {
+  if (draft === null) return null;
+  const { body, createdAt } = draft;
+  const delivery = hasFailedAttempt ? 'failed' : 'sending';
+  return { id, driveId, author, body, createdAt, isHiddenByModerator: false, delivery, errorCode };
+}
+
 /** Merges the loaded pages, later changes and the outbox by comment id, oldest first. */
 export function buildCommentThread(sources: ThreadSources): ThreadComment[] {
   const { driveId, loadedComments, loadSequence, changes, queuedEntries, viewer } = sources;
@@ -42,15 +53,10 @@ export function buildCommentThread(sources: ThreadSources): ThreadComment[] {
     else if (change.sequence > loadSequence) addSentComment(comment);
   }
 
-  for (const { id, payload, hasFailedAttempt, errorCode } of queuedEntries) {
-    if (payload.driveId !== driveId) continue;
-    if (payload.draft === null) commentsById.set(id, null);
-    else if (!commentsById.has(id)) {
-      const { body, createdAt } = payload.draft;
-      const delivery = hasFailedAttempt ? 'failed' : 'sending';
-      const comment = { id, driveId, author: viewer, body, createdAt, isHiddenByModerator: false };
-      commentsById.set(id, { ...comment, delivery, errorCode });
-    }
+  for (const entry of queuedEntries) {
+    if (entry.payload.driveId !== driveId) continue;
+    const comment = convertQueuedComment(entry, viewer);
+    if (comment === null || !commentsById.has(entry.id)) commentsById.set(entry.id, comment);
   }
 
   return [...commentsById.values()].filter((comment) => comment !== null);

@@ -4,6 +4,7 @@ import { createSerialQueue } from '../../utils/createSerialQueue';
 import type { AccountScope } from '../account/accountScope';
 import type { Outbox } from '../outbox/outbox';
 import type { OutboxQueue } from '../outbox/outboxQueue';
+import { reportBackgroundError } from '../reportBackgroundError';
 import { type EngagementStore, selectConfirmedEngagement } from './engagementStore';
 
 /** Queued under the drive's id, so the last of several taps replaces the others. */
@@ -37,6 +38,14 @@ export function createLikeService(
       engagement.recordChange(driveId, { isLiked, likeCount });
     },
   });
+
+  /** A like of a drive that is gone shows its error until the next launch, and then has no card. */
+  async function removeOrphanedLikes(): Promise<void> {
+    for (const { id, errorCode } of await queue.listEntries()) {
+      if (errorCode === 'not_found') await queue.remove(id);
+    }
+  }
+  removeOrphanedLikes().catch(reportBackgroundError);
 
   const findEntry = (driveId: string) =>
     queue.store.getState().entries.find((entry) => entry.id === driveId);
