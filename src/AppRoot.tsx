@@ -1,12 +1,12 @@
 import './i18n';
 
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import type { InitialState } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ErrorBoundary } from './components/app/ErrorBoundary';
+import { SheetProvider } from './components/common/SheetProvider';
 import { SnackbarHost } from './components/common/SnackbarHost';
 import { ServicesProvider } from './hooks/ServicesProvider';
 import { DeviceContext } from './hooks/useDevice';
@@ -36,9 +36,9 @@ export function AppRoot({ services, initialState }: AppRootProps): ReactNode {
                 <ServicesProvider services={services}>
                   <ErrorBoundary>
                     <ThemedNavigationContainer initialState={initialState}>
-                      <BottomSheetModalProvider>
+                      <SheetProvider>
                         <RootNavigator />
-                      </BottomSheetModalProvider>
+                      </SheetProvider>
                       <SnackbarHost />
                     </ThemedNavigationContainer>
                   </ErrorBoundary>
