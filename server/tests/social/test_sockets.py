@@ -11,6 +11,7 @@ from legato.core.extensions import db
 from legato.core.transactions import commit_transaction
 from legato.models.socket_connection import SocketConnection
 from legato.services.social.content_hiding import set_comment_hidden
+from tests.cluster.processes import wait_until
 from tests.social.conftest import OpenSocket
 from tests.support.accounts import Account, create_account, update_user
 from tests.support.client import read_json
@@ -153,6 +154,14 @@ def test_sweep_closes_only_the_revoked_socket(
     close_unauthorized_sockets()
 
     assert (revoked_socket.is_connected, valid_socket.is_connected) == (False, True)
+
+
+def test_sweep_runs_in_the_background(owner: Account, open_socket: OpenSocket) -> None:
+    socket = open_socket(owner)
+
+    expire_token(owner)
+
+    wait_until(lambda: not socket.is_connected, "closing of the socket")
 
 
 def test_closing_a_socket_deletes_its_row(owner: Account, open_socket: OpenSocket) -> None:

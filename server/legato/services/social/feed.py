@@ -59,9 +59,10 @@ WINDOW = (
     .limit(select(func.count() * SCANNED_DRIVES_PER_AUTHOR).select_from(AUTHORS).scalar_subquery())
     .subquery("scan_window")
 )
-SCANNED = select_newest(
-    select(WINDOW.c.id, WINDOW.c.started_at).where(WINDOW.c.owner_id.in_(select(AUTHORS.c.id)))
-).cte("scanned")
+# IS TRUE keeps the planner from making this a join, which would lose the index order and with it
+# the early stop.
+IS_BY_AUTHOR = WINDOW.c.owner_id.in_(select(AUTHORS.c.id)).is_(True)
+SCANNED = select_newest(select(WINDOW.c.id, WINDOW.c.started_at).where(IS_BY_AUTHOR)).cte("scanned")
 
 AUTHOR_DRIVES = (
     select_newest(SELECT_CANDIDATES.where(Drive.owner_id == AUTHORS.c.id))

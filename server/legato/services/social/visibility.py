@@ -7,7 +7,7 @@ the enclosing query, and to subqueries over aliases of their own.
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, and_, exists, or_
+from sqlalchemy import ColumnElement, SQLColumnExpression, and_, exists, or_, select, union_all
 from sqlalchemy.orm import aliased
 
 from legato.models.drive import Drive
@@ -23,11 +23,7 @@ Predicate = ColumnElement[bool]
 
 def is_user_visible(user_id: Id, viewer_id: Id = VIEWER_ID) -> Predicate:
     """The user's nickname and avatar may be shown to the viewer."""
-    return and_(
-        is_user_listed(user_id),
-        ~has_blocked(viewer_id, user_id),
-        ~has_blocked(user_id, viewer_id),
-    )
+    return and_(is_user_listed(user_id), ~has_block_with(viewer_id, user_id))
 
 
 def is_profile_open(user_id: Id, viewer_id: Id = VIEWER_ID) -> Predicate:
@@ -97,6 +93,17 @@ def is_following(follower_id: Id, followee_id: Id) -> Predicate:
     )
 
 
+def has_block_with(viewer_id: Id, user_id: Id) -> Predicate:
+    """Either has blocked the other. With IN, PostgreSQL hashes the viewer's blocks once."""
+    block = aliased(Block)
+    return user_id.in_(
+        union_all(
+            select(block.blocked_id).where(block.blocker_id == viewer_id).correlate_except(block),
+            select(block.blocker_id).where(block.blocked_id == viewer_id).correlate_except(block),
+        )
+    )
+
+
 def has_blocked(blocker_id: Id, blocked_id: Id) -> Predicate:
     block = aliased(Block)
     return (
@@ -108,12 +115,7 @@ def has_blocked(blocker_id: Id, blocked_id: Id) -> Predicate:
 
 def has_reported(reporter_id: Id, target_type: ReportTargetType, target_id: Id) -> Predicate:
     report = aliased(Report)
-    return (
-        exists()
-        .where(
-            report.reporter_id == reporter_id,
-            report.target_type == inline_member(target_type),
-            report.target_id == target_id,
-        )
-        .correlate_except(report)
+    reported_ids = select(report.target_id).where(
+        report.reporter_id == reporter_id, report.target_type == inline_member(target_type)
     )
+    return target_id.in_(reported_ids.correlate_except(report))
