@@ -20,7 +20,10 @@ export interface ScenarioOptions extends SensorOptions {
   origin?: Coordinate;
 }
 
-export function getManoeuvreLevel({ startS, durationS, rampS = 1 }: Manoeuvre, timeS: number) {
+export function getManoeuvreLevel(
+  { startS, durationS, rampS = 1 }: Manoeuvre,
+  timeS: number,
+): number {
   return clamp(Math.min(timeS - startS, startS + durationS - timeS) / rampS, 0, 1);
 }
 

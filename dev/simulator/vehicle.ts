@@ -25,7 +25,10 @@ export type Driver = (state: VehicleState) => Controls | null;
 
 export type StartState = Coordinate & Pick<VehicleState, 'speedMs' | 'headingRad'>;
 
-export function getYawRateRadPerS({ leftMs2, speedMs }: Pick<VehicleState, 'leftMs2' | 'speedMs'>) {
+export function getYawRateRadPerS({
+  leftMs2,
+  speedMs,
+}: Pick<VehicleState, 'leftMs2' | 'speedMs'>): number {
   return speedMs > 0 ? leftMs2 / speedMs : 0;
 }
 

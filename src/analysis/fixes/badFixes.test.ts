@@ -175,3 +175,12 @@ it('trims the stationary head and tail of a recording', async () => {
   expectBetween(Date.parse(summary.startedAt) - recording.startedAt, 99_000, 102_000);
   expectBetween(Date.parse(summary.endedAt) - recording.startedAt, 210_000, 214_000);
 });
+
+it('takes no top speed from a logger that skips a position but not its timestamp', async () => {
+  const { fixes } = simulateCruise({ hasMotion: false });
+  const logged = fixes
+    .filter((_, index) => index % 30 !== 15)
+    .map((fix, index) => ({ ...fix, t: fixes[index].t, speedMs: null }));
+
+  expectBetween((await analyzeDrive(createRecording(logged))).summary.topSpeedKmh, 59, 66);
+});

@@ -2,7 +2,7 @@ import type { LocationFix } from '../samples';
 import { computeColumn } from '../scheduling';
 import { computeLocalMedian } from '../signal/aggregates';
 import type { YieldControl } from '../types';
-import type { Steps } from './steps';
+import { hasCoveredStep, type Steps } from './steps';
 
 const MIN_ALTITUDE_M = -500;
 const MAX_ALTITUDE_M = 7000;
@@ -21,7 +21,7 @@ export async function cleanAltitudes(
   });
   return computeColumn(fixes.length, yieldControl, (index) => {
     const altM = altitudesM[index];
-    if (!steps.isCovered(index) && !steps.isCovered(index + 1)) return altM;
+    if (Number.isNaN(altM) || !hasCoveredStep(index, steps)) return altM;
     const medianM = computeLocalMedian(altitudesM, index, 5);
     return Math.abs(altM - medianM) > MAX_DEVIATION_M ? medianM : altM;
   });

@@ -18,6 +18,11 @@ export interface Steps {
   isGap(index: number): boolean;
 }
 
+/** False in a sparse track, where the neighbouring fixes say nothing about fix `index`. */
+export function hasCoveredStep(index: number, steps: Steps): boolean {
+  return steps.isCovered(index) || steps.isCovered(index + 1);
+}
+
 export async function measureSteps(
   fixes: readonly LocationFix[],
   yieldControl: YieldControl,

@@ -18,7 +18,10 @@ export interface ResampledMotion {
 }
 
 /** Returns `motion` itself when it is in time order, which is the usual case. */
-export async function sortMotion(motion: MotionColumns, yieldControl: YieldControl) {
+export async function sortMotion(
+  motion: MotionColumns,
+  yieldControl: YieldControl,
+): Promise<MotionColumns> {
   const { t } = motion;
   let isSorted = true;
   await forEachChunk(t.length, yieldControl, ({ start, end }) => {

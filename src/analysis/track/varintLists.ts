@@ -8,7 +8,10 @@ import type { DeltaColumn } from './packedTrack';
 const BASE = 128;
 const MAX_VARINT_BYTE_COUNT = 8;
 
-export async function encodeLists(lists: readonly DeltaColumn[], yieldControl: YieldControl) {
+export async function encodeLists(
+  lists: readonly DeltaColumn[],
+  yieldControl: YieldControl,
+): Promise<Uint8Array> {
   const varintCount = lists.reduce((count, list) => count + list.length + 1, 0);
   const bytes = new Uint8Array(varintCount * MAX_VARINT_BYTE_COUNT);
   let offset = 0;
@@ -29,7 +32,10 @@ export async function encodeLists(lists: readonly DeltaColumn[], yieldControl: Y
   return bytes.slice(0, offset);
 }
 
-export async function decodeLists(bytes: Uint8Array, yieldControl: YieldControl) {
+export async function decodeLists(
+  bytes: Uint8Array,
+  yieldControl: YieldControl,
+): Promise<DeltaColumn[]> {
   let offset = 0;
   const readVarint = () => {
     let code = 0;
