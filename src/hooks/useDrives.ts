@@ -20,12 +20,12 @@ import type {
   Moment,
   TimeRange,
 } from '../models/drive';
+import { DRIVE_PAGE_SIZE } from '../services/drives/driveService';
 import { isDriveLocked } from '../services/entitlements/entitlements';
 import { useEntitlements } from './useEntitlements';
 import { getLocalQueryOptions, useLocalQuery } from './useLocalQuery';
 import { useAccountServices } from './useServices';
 
-export const DRIVE_PAGE_SIZE = 30;
 /** A decoded track takes about 1 MB per hour, so it is not cached for long. */
 const TRACK_CACHE_TIME_MS = 30_000;
 

@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 
 import type { Me } from '../api/types';
 import type { SessionState } from '../services/session/sessionService';
+import { useHasUnsavedRecording } from './record/useHasUnsavedRecording';
 import { useLocalQuery } from './useLocalQuery';
 import { AccountServicesContext, useAccountServices, useAppServices } from './useServices';
 
@@ -54,11 +55,12 @@ export function useDeleteAccount(): UseMutationResult<void, Error, void> {
 /** Drives, cars, roads, photos, likes and comments that the server does not have yet. */
 export function useUnsentItemCount(): number {
   const { sync, outbox } = useAccountServices();
+  const hasUnsavedRecording = useHasUnsavedRecording();
   const entryCount = useStore(outbox.store, (state) => state.entryCount);
   const { data: entityCount = 0 } = useLocalQuery({
     key: ['unsentEntityCount'],
     topics: ['uploads'],
     read: sync.countUnsentEntities,
   });
-  return entityCount + entryCount;
+  return entityCount + entryCount + Number(hasUnsavedRecording);
 }

@@ -12,7 +12,7 @@ import { ComparisonTile } from './ComparisonTile';
 
 /** With more cars than fit, part of the next tile shows that the row scrolls. */
 const MAX_FITTING_TILE_COUNT = 3;
-const SCROLLING_TILE_COUNT = 2.8;
+const SCROLLING_TILE_COUNT = 2.6;
 
 interface CarComparisonProps {
   cars: ComparedCar[];

@@ -43,6 +43,7 @@ function CarTextField({ state, name, nextName, ...fieldProps }: CarTextFieldProp
           error={
             error && t(`garage.form.problems.${error.message as CarFormProblem}`, { ...limits })
           }
+          placeholder={t(`garage.form.examples.${name}`)}
           autoCorrect={false}
           returnKeyType={nextName ? 'next' : 'done'}
           submitBehavior={nextName ? 'submit' : 'blurAndSubmit'}

@@ -56,7 +56,7 @@ export function ComparisonBars({ title, bars }: { title: string; bars: Bar[] }):
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  label: { width: '22%' },
+  label: { width: '26%' },
   bar: { flex: 1 },
-  value: { width: 80, textAlign: 'right' },
+  value: { width: 76, textAlign: 'right' },
 });

@@ -62,7 +62,7 @@ export function ComparisonTile({ car, isSmoothest, style }: ComparisonTileProps)
 
 const useStyles = createThemedStyles(({ colors }) => ({
   photo: { aspectRatio: 1.34 },
-  details: { alignItems: 'center', paddingVertical: spacing.md, paddingHorizontal: spacing.xs },
+  details: { alignItems: 'center', paddingVertical: spacing.md, paddingHorizontal: 6 },
   score: { marginVertical: 10 },
   emptyRing: {
     alignItems: 'center',

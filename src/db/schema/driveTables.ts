@@ -1,6 +1,7 @@
 /**
  * `drives.carId` has no foreign key: sync pages are in revision order, so a drive can arrive
- * before its car. Routes and tracks have their own tables to keep list queries small.
+ * before its car. Routes and tracks have their own tables to keep list queries small, and
+ * `drives_by_start` covers the totals.
  */
 export const DRIVE_TABLES = `
 CREATE TABLE cars (
@@ -55,7 +56,7 @@ CREATE TABLE drives (
   unscoredReason TEXT,
   thumbnailPolylineJson TEXT NOT NULL
 );
-CREATE INDEX drives_by_start ON drives (accountId, startedAt, id);
+CREATE INDEX drives_by_start ON drives (accountId, startedAt, id, distanceM, movingTimeS, flowScore);
 CREATE INDEX drives_by_car ON drives (carId);
 CREATE INDEX drives_by_import_hash ON drives (importHash) WHERE importHash IS NOT NULL;
 

@@ -25,10 +25,9 @@ export const garage = {
   },
   remove: {
     archiveTitle: 'Archive your {{name}}?',
-    archiveMessage_one:
-      'Its drive stays in your history, and it no longer counts as one of your cars. You can bring it back later.',
+    archiveMessage_one: 'Its drive stays in your history. You can bring the car back later.',
     archiveMessage_other:
-      'Its {{count}} drives stay in your history, and it no longer counts as one of your cars. You can bring it back later.',
+      'Its {{count}} drives stay in your history. You can bring the car back later.',
     archiveConfirm: 'Archive',
     deleteTitle: 'Delete your {{name}}?',
     deleteMessage: 'It has no drives yet. Its details and photo are erased for good.',
@@ -41,12 +40,11 @@ export const garage = {
   },
   upsell: {
     title: 'Room for every car',
-    message:
-      'The free plan has one car. With Legato Pro you can add as many as you drive, and compare them.',
+    message: 'The free plan has one car. Legato Pro holds as many as you drive.',
     confirm: 'See Legato Pro',
     cancel: 'Not now',
-    downgradeTitle: 'One active car on the free plan',
-    downgradeMessage: 'Pick it from a car’s menu, or unlock them all.',
+    downgradeTitle: 'One active car',
+    downgradeMessage: 'On the free plan, choose it from a car’s menu.',
   },
   upload: {
     pending: 'Saved on this phone. Waiting to sync.',
@@ -70,6 +68,7 @@ export const garage = {
     year: 'Year',
     power: 'Power (optional)',
     drivetrain: 'Drivetrain (optional)',
+    examples: { make: 'e.g. Mazda', model: 'e.g. MX-5', year: 'e.g. 2019', powerKw: 'e.g. 180' },
     addPhoto: 'Add photo',
     changePhoto: 'Change photo',
     removePhoto: 'Remove photo',

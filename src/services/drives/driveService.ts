@@ -6,6 +6,8 @@ import type { Unsubscribe } from '../../platform/subscription';
 import type { AccountScope } from '../account/accountScope';
 import { createYieldControl } from '../createYieldControl';
 
+export const DRIVE_PAGE_SIZE = 30;
+
 export interface NewDrive
   extends
     Pick<DriveFields, 'carId' | 'audience'>,

@@ -23,8 +23,8 @@ async function listPushOrder(repository: SyncRepository): Promise<EntityKey[]> {
 }
 
 /**
- * Sends every pending mutation once and resolves to the transient failures of single entities.
- * Rejects on a failure that all other requests would share.
+ * Sends every pending mutation once and resolves to the transient failures. It stops at a failure
+ * that the remaining uploads would share.
  */
 export async function pushChanges(
   scope: AccountScope,
@@ -50,10 +50,12 @@ export async function pushChanges(
       for (const key of await listPushOrder(repository)) {
         if (isOrderStale) break;
         if (failuresByEntityId.has(key.entityId)) continue;
-        await pushKey(key).catch((error: unknown) => {
-          if (isAffectingAllRequests(error)) throw error;
+        try {
+          await pushKey(key);
+        } catch (error) {
+          if (isAffectingAllRequests(error)) return [error];
           failuresByEntityId.set(key.entityId, error);
-        });
+        }
       }
     }
   } finally {

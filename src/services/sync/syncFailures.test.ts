@@ -63,6 +63,20 @@ describe('transient failures', () => {
     expect([...phone.user.drives.keys()]).toEqual([laterId]);
   });
 
+  it('stops uploading at a rate limit and still pulls', async () => {
+    const phone = await startPhone();
+    await editOffline(phone, async () => [
+      await addCar(phone.account),
+      await addCar(phone.account),
+    ]);
+    phone.server.failRequests('putCar', { status: 429, code: 'rate_limited' });
+
+    await reconnect(phone);
+
+    expect(phone.server.listRequests('putCar')).toHaveLength(1);
+    expect(phone.account.sync.store.getState()).toMatchObject({ hasFailed: true, hasPulled: true });
+  });
+
   it('holds back the runs of a drive that is not uploaded yet', async () => {
     const { account, server, user } = await startPhone();
     const stopFailing = server.failRequests('putDrive', { status: 500, code: 'internal_error' });

@@ -12,6 +12,8 @@ export interface SyncStatus {
   isSyncing: boolean;
   /** Whether the last pass had a transient failure. It is retried with backoff. */
   hasFailed: boolean;
+  /** Whether the last pass pulled to the end, even if an upload failed. */
+  hasPulled: boolean;
   /** False until this phone has pulled the whole account once: an empty list proves nothing. */
   isRestored: boolean;
   /** Set from the first page of a restore until the last. */
@@ -33,6 +35,7 @@ export function createSyncService(scope: AccountScope, profile: ProfileService):
   const store = createStore<SyncStatus>(() => ({
     isSyncing: false,
     hasFailed: false,
+    hasPulled: false,
     isRestored: true,
     restoreProgress: null,
   }));
@@ -40,15 +43,17 @@ export function createSyncService(scope: AccountScope, profile: ProfileService):
   // Push and pull never overlap, so a page cannot be older than an acknowledged write.
   const synchronize = createBackgroundTask(scope, async () => {
     store.setState({ isSyncing: true });
+    let hasPulled = false;
     let hasFailed = true;
     try {
       const failures = await pushChanges(scope, repository);
       await pullChanges(api, repository, (restoreProgress) => store.setState({ restoreProgress }));
+      hasPulled = true;
       store.setState({ isRestored: true, restoreProgress: null });
       if (failures.length > 0) throw failures[0];
       hasFailed = false;
     } finally {
-      store.setState({ isSyncing: false, hasFailed });
+      store.setState({ isSyncing: false, hasPulled, hasFailed });
     }
   });
 
