@@ -19,7 +19,7 @@ from pydantic.alias_generators import to_camel
 
 from legato.api.current_user import Access, authenticate_request, get_current_user
 from legato.core.extensions import db
-from legato.core.http import MAX_JSON_BODY_BYTES
+from legato.core.http import MAX_JSON_BODY_BYTES, reject_oversized_chunked_json
 from legato.core.rate_limits import RateLimit, limit_rate
 from legato.core.transactions import commit_transaction
 from legato.schemas.base import ErrorResponse
@@ -50,6 +50,7 @@ def apply_route_policy() -> None:
         if request.content_type:
             # A phone may take minutes to send a body, and must not hold a connection meanwhile.
             db.session.close()
+            reject_oversized_chunked_json()
 
 
 class Router:

@@ -25,6 +25,13 @@ class JsonProvider(DefaultJSONProvider):
             raise ValueError("JSON nesting is too deep") from error
 
 
+def reject_oversized_chunked_json() -> None:
+    """Werkzeug cuts a body without Content-Length at the limit, and raises only on a later read."""
+    if request.is_json and request.content_length is None:
+        request.get_data()
+        request.stream.read(1)
+
+
 def add_security_headers(response: Response) -> Response:
     """Add each default header that the view has not set."""
     present_names = {name for name, _ in response.headers}

@@ -1,18 +1,24 @@
 """Checks an uploaded image and re-encodes it without its metadata."""
 
+import math
 from dataclasses import dataclass
 from io import BytesIO
+from itertools import product
 from typing import IO
 
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image, ImageOps
 
 from legato.core.errors import ErrorCode, FieldError
 
 ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
 MAX_MEGAPIXELS = 50
+# JPEG's own limit. Pillow allocates per row, so a thinner image costs far more than its pixels.
+MAX_SOURCE_SIDE_PX = 65_535
 IMAGE_SIDE_PX = 2048
 THUMBNAIL_SIDE_PX = 480
+REDUCED_TILE_SIDE_PX = 256
 JPEG_QUALITY = 85
+ORIENTATION_TAG = ExifTags.Base.Orientation
 
 
 @dataclass(frozen=True)
@@ -23,7 +29,10 @@ class EncodedImage:
 
 class TooManyPixelsError(FieldError):
     def __init__(self) -> None:
-        message = f"The image exceeds the limit of {MAX_MEGAPIXELS} megapixels."
+        message = (
+            f"The image exceeds the limit of {MAX_MEGAPIXELS} megapixels "
+            f"or {MAX_SOURCE_SIDE_PX} pixels on a side."
+        )
         super().__init__(ErrorCode.PAYLOAD_TOO_LARGE, "file", message, status=413)
 
 
@@ -41,16 +50,31 @@ def reencode_image(file: IO[bytes]) -> EncodedImage:
 def decode_image(file: IO[bytes]) -> Image.Image:
     """Return upright RGB pixels on white, at most `IMAGE_SIDE_PX` on a side."""
     source = Image.open(file, formats=ACCEPTED_FORMATS)
-    if source.width * source.height > MAX_MEGAPIXELS * 1_000_000:
+    megapixels = source.width * source.height / 1_000_000
+    if megapixels > MAX_MEGAPIXELS or max(source.size) > MAX_SOURCE_SIDE_PX:
         raise TooManyPixelsError
     # Lets the JPEG decoder skip resolution that would be discarded.
     source.draft(None, (IMAGE_SIDE_PX, IMAGE_SIDE_PX))
-    ImageOps.exif_transpose(source, in_place=True)
-    pixels = source if source.mode in ("RGB", "RGBA") else source.convert("RGBA")
-    upright = scale_down(pixels, IMAGE_SIDE_PX).convert("RGBA")
-    # A new image carries none of the source's EXIF, XMP or comments.
-    image = Image.new("RGB", upright.size, "white")
-    image.paste(upright, mask=upright)
+    image = scale_down(flatten_and_reduce(source), IMAGE_SIDE_PX)
+    image.getexif()[ORIENTATION_TAG] = source.getexif().get(ORIENTATION_TAG, 1)
+    ImageOps.exif_transpose(image, in_place=True)
+    return image
+
+
+def flatten_and_reduce(source: Image.Image) -> Image.Image:
+    """Draw `source` on white, reduced by a whole factor to no less than `IMAGE_SIDE_PX`.
+
+    It is converted tile by tile, because a second full-size copy would take 200 MB. The new image
+    carries none of the source's EXIF, XMP or comments.
+    """
+    factor = max(1, max(source.size) // IMAGE_SIDE_PX)
+    width, height = source.size
+    image = Image.new("RGB", (math.ceil(width / factor), math.ceil(height / factor)), "white")
+    step_px = REDUCED_TILE_SIDE_PX * factor
+    for left, top in product(range(0, width, step_px), range(0, height, step_px)):
+        box = (left, top, min(left + step_px, width), min(top + step_px, height))
+        tile = source.crop(box).convert("RGBA").reduce(factor)
+        image.paste(tile, (left // factor, top // factor), mask=tile)
     return image
 
 

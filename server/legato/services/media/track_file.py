@@ -1,8 +1,10 @@
 """Reads the track file: a ZIP archive whose `track.json` holds delta-coded integer columns."""
 
+import os
 import zlib
 from array import array
 from collections.abc import Iterator, Sequence
+from io import BytesIO
 from typing import IO, NamedTuple
 from zipfile import ZIP_DEFLATED, ZIP_STORED, BadZipFile, ZipFile, ZipInfo
 
@@ -14,6 +16,7 @@ from legato.core.http import BYTES_PER_MB
 ENTRY_NAME = "track.json"
 SUPPORTED_VERSION = 1
 MAX_EXPANDED_MB = 200
+MAX_DIRECTORY_BYTES = 64 * 1024
 MAX_NESTING_DEPTH = 8
 # Two months of driving, and 120 MB of columns.
 MAX_FIX_COUNT = 5_000_000
@@ -39,9 +42,14 @@ class InvalidTrackError(FieldError):
 
 
 def check_track_archive(file: IO[bytes]) -> None:
-    """Check the archive's directory without expanding anything."""
+    """Check the archive's directory without expanding anything.
+
+    The directory ends the file. `zipfile` gets only that end, so a directory of half a million
+    entries is refused instead of parsed.
+    """
+    file.seek(max(0, file.seek(0, os.SEEK_END) - MAX_DIRECTORY_BYTES))
     try:
-        with ZipFile(file) as archive:
+        with ZipFile(BytesIO(file.read())) as archive:
             get_track_entry(archive)
     except ARCHIVE_ERRORS as error:
         raise InvalidTrackError from error

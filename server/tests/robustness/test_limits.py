@@ -1,0 +1,225 @@
+"""The input limits, against gunicorn and a task that each run under a memory cap."""
+
+import json
+import os
+import sys
+from collections.abc import Callable, Iterator
+from io import BytesIO
+from pathlib import Path
+from typing import Any
+from uuid import uuid4
+from zipfile import ZIP_DEFLATED, ZipFile
+
+import pytest
+import requests
+from flask import Flask
+from PIL import Image
+
+from legato.core.http import BYTES_PER_MB
+from legato.core.settings import Settings, get_settings
+from legato.models.drive import Drive
+from legato.services.track_check import CHECK_TRACK_TASK
+from tests.cluster.processes import Service, run_command
+from tests.support.accounts import create_account
+from tests.support.factories import create_drive, upload_track
+from tests.support.network import find_free_port
+from tests.support.payloads import build_drive_body, build_image_file, build_zip_file
+from tests.support.rows import count_rows
+
+MEMORY_CAP_MB = 512
+# Detects a hang and nothing finer, because the machine may be loaded.
+RESPONSE_TIMEOUT_S = 30
+SERVER_DIRECTORY = Path(__file__).parents[2]
+CAPPED_PYTHON = ["sh", "-c", f'ulimit -d {MEMORY_CAP_MB * 1024} && exec "$@"', "sh", sys.executable]
+
+
+def build_environment(settings: Settings, media_directory: Path) -> dict[str, str]:
+    return {
+        **os.environ,
+        "PYTHONPATH": str(SERVER_DIRECTORY),
+        "DATABASE_URL": settings.database_url,
+        "REDIS_URL": "",
+        "SECRET_KEY": settings.secret_key.get_secret_value(),
+        "MEDIA_DIRECTORY": str(media_directory),
+        "RATE_LIMIT_SEARCH": "1 per hour",
+    }
+
+
+@pytest.fixture(scope="module")
+def api_url(app: Flask, tmp_path_factory: pytest.TempPathFactory) -> Iterator[str]:
+    directory, address = tmp_path_factory.mktemp("api"), f"127.0.0.1:{find_free_port()}"
+    log_path = directory / "api.log"
+    arguments = ["-m", "gunicorn", "-c", "python:legato.gunicorn_config", "-b", address]
+    with app.app_context():
+        environment = build_environment(get_settings(), directory)
+    service = Service(
+        [*CAPPED_PYTHON, *arguments, "dev.wsgi:app"],
+        log_path,
+        is_ready=lambda: "Listening at" in log_path.read_text(),
+        environment=environment,
+    )
+    service.start()
+    try:
+        requests.get(f"http://{address}/health/ready", timeout=4 * RESPONSE_TIMEOUT_S)
+        yield f"http://{address}/v1"
+    finally:
+        service.kill()
+
+
+@pytest.fixture
+def http() -> Iterator[requests.Session]:
+    with requests.Session() as session:
+        session.headers["Authorization"] = f"Bearer {create_account().access_token}"
+        yield session
+
+
+def put_drive(
+    http: requests.Session, api_url: str, body: bytes | Iterator[bytes]
+) -> requests.Response:
+    headers = {"Content-Type": "application/json"}
+    url = f"{api_url}/drives/{uuid4()}"
+    return http.put(url, data=body, headers=headers, timeout=RESPONSE_TIMEOUT_S)
+
+
+def post_file(http: requests.Session, api_url: str, kind: str, content: bytes) -> requests.Response:
+    return http.post(
+        f"{api_url}/media", data={"kind": kind}, files={"file": content}, timeout=RESPONSE_TIMEOUT_S
+    )
+
+
+def encode_drive(**fields: Any) -> bytes:
+    return json.dumps(build_drive_body(**fields), separators=(",", ":")).encode()
+
+
+def build_expanding_track(expanded_mb: int) -> bytes:
+    """A track of one-digit values, which holds the most values per expanded byte."""
+    file = BytesIO()
+    archive = ZipFile(file, "w", ZIP_DEFLATED, compresslevel=1)
+    with archive, archive.open("track.json", "w") as entry:
+        entry.write(b'{"version":1,"fixes":{"lat":[0],"lon":[0],"t":[')
+        for _ in range(expanded_mb):
+            entry.write(b"1," * (BYTES_PER_MB // 2))
+        entry.write(b"1]}}")
+    return file.getvalue()
+
+
+def build_archive_of_many_entries() -> bytes:
+    """Repeat the directory record of a one-entry archive up to the size limit."""
+    archive = build_zip_file("", "a")
+    start, end = archive.index(b"PK\x01\x02"), archive.index(b"PK\x05\x06")
+    directory = archive[start:end] * (24 * BYTES_PER_MB // (end - start))
+    end_record = bytearray(archive[end:])
+    end_record[12:16] = len(directory).to_bytes(4, "little")
+    return archive[:start] + directory + end_record
+
+
+def build_png(mode: str, size: tuple[int, int]) -> bytes:
+    file = BytesIO()
+    Image.new(mode, size).save(file, "PNG")
+    return file.getvalue()
+
+
+@pytest.mark.parametrize("is_chunked", [False, True])
+def test_json_body_over_4_mb_is_refused(
+    http: requests.Session, api_url: str, is_chunked: bool
+) -> None:
+    body = encode_drive(polyline=["?" * 4 * BYTES_PER_MB])
+
+    response = put_drive(http, api_url, iter([body]) if is_chunked else body)
+
+    assert response.status_code == 413
+    assert "4 MB" in response.json()["message"]
+
+
+@pytest.mark.parametrize(
+    "build_body",
+    [
+        lambda: b"[" * 4_000_000,
+        lambda: b"9" * 4_000_000,
+        lambda: encode_drive(moments=[{}] * 1_300_000),
+        lambda: encode_drive(polyline=[0] * 2_000_000),
+    ],
+    ids=["deep nesting", "long number", "many invalid objects", "many invalid items"],
+)
+def test_costly_json_body_within_the_limit_is_refused(
+    http: requests.Session, api_url: str, build_body: Callable[[], bytes]
+) -> None:
+    assert put_drive(http, api_url, build_body()).status_code == 422
+
+
+@pytest.mark.parametrize(
+    ("kind", "build_content", "expected_status", "expected_limit"),
+    [
+        ("track", lambda: bytes(25 * BYTES_PER_MB + 1), 413, "25 MB"),
+        ("track", lambda: bytes(30 * BYTES_PER_MB), 413, "25 MB"),
+        ("track", lambda: build_expanding_track(200), 413, "200 MB"),
+        ("image", lambda: bytes(15 * BYTES_PER_MB + 1), 413, "15 MB"),
+        ("image", lambda: build_png("1", (10_000, 5001)), 413, "50 megapixels"),
+        ("image", lambda: build_png("1", (14_000, 14_000)), 413, "50 megapixels"),
+        ("image", lambda: build_png("1", (1, 70_000)), 413, "65535 pixels"),
+        ("image", lambda: build_image_file(image_format="GIF"), 415, "JPEG, PNG or WebP"),
+    ],
+    ids=[
+        "25 MB",
+        "30 MB",
+        "expands to 200 MB",
+        "15 MB",
+        "50 megapixels",
+        "196 megapixels",
+        "thin",
+        "GIF",
+    ],
+)
+def test_file_past_a_limit_is_refused_with_the_limit_named(
+    http: requests.Session,
+    api_url: str,
+    kind: str,
+    build_content: Callable[[], bytes],
+    expected_status: int,
+    expected_limit: str,
+) -> None:
+    response = post_file(http, api_url, kind, build_content())
+
+    assert response.status_code == expected_status
+    assert expected_limit in response.json()["message"]
+
+
+def test_archive_of_many_entries_is_refused(http: requests.Session, api_url: str) -> None:
+    assert post_file(http, api_url, "track", build_archive_of_many_entries()).status_code == 415
+
+
+@pytest.mark.parametrize("mode", ["RGB", "RGBA", "P"])
+def test_image_at_the_pixel_limit_is_accepted(
+    http: requests.Session, api_url: str, mode: str
+) -> None:
+    assert post_file(http, api_url, "image", build_png(mode, (10_000, 5000))).status_code == 201
+
+
+def test_request_past_a_rate_limit_is_refused_with_the_limit_named(
+    http: requests.Session, api_url: str
+) -> None:
+    http.get(f"{api_url}/users?query=a", timeout=RESPONSE_TIMEOUT_S)
+
+    response = http.get(f"{api_url}/users?query=a", timeout=RESPONSE_TIMEOUT_S)
+
+    assert response.status_code == 429
+    assert "1 per 1 hour" in response.json()["message"]
+
+
+@pytest.mark.usefixtures("held_tasks")
+def test_track_just_within_the_expanded_limit_is_checked(settings: Settings) -> None:
+    account = create_account()
+    drive = create_drive(account, trackUrl=upload_track(account, build_expanding_track(199)))
+    program = (
+        f"from dev.worker import celery_app as c; c.tasks['{CHECK_TRACK_TASK}']('{drive['id']}')"
+    )
+
+    run_command(
+        *CAPPED_PYTHON,
+        "-c",
+        program,
+        directory=SERVER_DIRECTORY,
+        environment=build_environment(settings, settings.media_directory),
+    )
+
+    assert count_rows(Drive, Drive.track_checked_at.is_not(None)) == 1
