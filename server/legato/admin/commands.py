@@ -15,24 +15,31 @@ MIN_PASSWORD_LENGTH = 12
 
 moderator_commands = AppGroup("moderators", help="Manage the accounts of the moderation pages.")
 account_commands = AppGroup("accounts", help="Manage the accounts of the app's users.")
+password_option = click.password_option(
+    envvar="MODERATOR_PASSWORD", show_envvar=True, help="Prompted for when omitted."
+)
 
 
-@moderator_commands.command("create", help="Create a moderator. Prompts for the password.")
+@moderator_commands.command("create", help="Create a moderator.")
 @click.argument("username")
-def create_moderator(username: str) -> None:
+@password_option
+def create_moderator(username: str, password: str) -> None:
     if not USERNAME.fullmatch(username):
         raise click.ClickException("USERNAME must be 3 to 64 letters, digits or . _ @ -")
     if moderators.find_moderator(username):
         raise click.ClickException(f"the moderator {username!r} already exists")
-    moderators.create_moderator(username, prompt_password())
+    require_long_password(password)
+    moderators.create_moderator(username, password)
     commit_transaction()
     click.echo(f"Created the moderator {username}.")
 
 
 @moderator_commands.command("set-password", help="Change a password and end its sessions.")
 @click.argument("username")
-def set_password(username: str) -> None:
-    moderators.set_password(get_moderator(username), prompt_password())
+@password_option
+def set_password(username: str, password: str) -> None:
+    require_long_password(password)
+    moderators.set_password(get_moderator(username), password)
     commit_transaction()
     click.echo(f"Changed the password of {username}.")
 
@@ -70,8 +77,6 @@ def get_moderator(username: str) -> Moderator:
     return moderator
 
 
-def prompt_password() -> str:
-    password: str = click.prompt("Password", hide_input=True, confirmation_prompt=True)
+def require_long_password(password: str) -> None:
     if len(password) < MIN_PASSWORD_LENGTH:
         raise click.ClickException(f"the password needs at least {MIN_PASSWORD_LENGTH} characters")
-    return password

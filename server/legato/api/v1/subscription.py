@@ -1,5 +1,6 @@
 from legato.api.current_user import get_current_user
 from legato.api.routing import Router
+from legato.core.rate_limits import RateLimit
 from legato.schemas.base import IdPath
 from legato.schemas.subscription import ReceiptSubmission, ReceiptVerification
 from legato.services.billing import receipts
@@ -7,7 +8,7 @@ from legato.services.billing import receipts
 router = Router("subscription")
 
 
-@router.post("/subscription/receipts", status=202)
+@router.post("/subscription/receipts", status=202, rate_limit=RateLimit.RECEIPT)
 def submit_receipt(body: ReceiptSubmission) -> ReceiptVerification:
     """Queue a receipt for verification. Poll it until its status is no longer pending."""
     receipt = receipts.store_receipt(get_current_user().id, body.store, body.receipt)

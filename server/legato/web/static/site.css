@@ -81,6 +81,7 @@ h2 {
   font-size: 1.0625rem;
   font-weight: 900;
   letter-spacing: -0.3px;
+  line-height: 1.3;
 }
 strong {
   color: var(--text);
