@@ -104,15 +104,6 @@ def has_block_with(viewer_id: Id, user_id: Id) -> Predicate:
     )
 
 
-def has_blocked(blocker_id: Id, blocked_id: Id) -> Predicate:
-    block = aliased(Block)
-    return (
-        exists()
-        .where(block.blocker_id == blocker_id, block.blocked_id == blocked_id)
-        .correlate_except(block)
-    )
-
-
 def has_reported(reporter_id: Id, target_type: ReportTargetType, target_id: Id) -> Predicate:
     report = aliased(Report)
     reported_ids = select(report.target_id).where(
