@@ -15,4 +15,5 @@ def get_liveness() -> dict[str, str]:
 def get_readiness() -> dict[str, str]:
     """Answer 503 while PostgreSQL is unreachable. Requests succeed without Redis."""
     db.session.execute(select(1))
+    db.session.commit()
     return {"status": "ok"}

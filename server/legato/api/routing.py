@@ -49,7 +49,7 @@ def apply_route_policy() -> None:
         authenticate_request(policy.access)
         if request.content_type:
             # A phone may take minutes to send a body, and must not hold a connection meanwhile.
-            db.session.close()
+            db.session.commit()
             reject_oversized_chunked_json()
 
 

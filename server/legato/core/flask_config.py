@@ -55,7 +55,8 @@ def build_engine_options(settings: Settings) -> dict[str, object]:
             "connect_timeout": settings.database_connect_timeout_s,
             "tcp_user_timeout": statement_timeout_ms,
             "options": " ".join(f"-c {name}={value}" for name, value in server_options.items()),
-            # A generic plan ignores how many users a viewer follows, which slows large feeds.
-            "prepare_threshold": None,
+            # Planning the visibility predicate takes longer than running it. psycopg discards a
+            # connection's prepared statements on rollback, so even reads end with a commit.
+            "prepare_threshold": 2,
         },
     }

@@ -34,12 +34,14 @@ def configure_socket_server(app: Flask, settings: Settings, allowed_origins: str
 
 def close_sockets_when(is_shutting_down: Callable[[], bool]) -> None:
     """Close the transports rather than the namespace, so that clients reconnect by themselves."""
+    server = socketio.server  # type: ignore[attr-defined]
 
     def wait_and_close() -> None:
         while not is_shutting_down():
             socketio.sleep(POLL_INTERVAL_S)
-        engine = socketio.server.eio  # type: ignore[attr-defined]
-        for engine_id in list(engine.sockets):
-            socketio.start_background_task(engine.disconnect, engine_id)
+        for engine_id in list(server.eio.sockets):
+            socketio.start_background_task(server.eio.disconnect, engine_id)
 
-    socketio.start_background_task(wait_and_close)
+    # The benchmarks run an application without sockets on the same gunicorn settings.
+    if server is not None:
+        socketio.start_background_task(wait_and_close)
