@@ -11,7 +11,7 @@ from schemathesis.checks import not_a_server_error
 from schemathesis.specs.openapi.checks import content_type_conformance, response_schema_conformance
 
 from tests.robustness.api_calls import ApiCall, build_valid_calls
-from tests.robustness.operations import OPERATION_IDS_WITH_INPUT, OPERATIONS, SCHEMA
+from tests.robustness.operations import OPERATION_IDS_WITH_INPUT, OPERATIONS, SCHEMA, Operation
 from tests.support.populated_account import PopulatedAccount
 
 EXAMPLE_COUNT = int(os.environ.get("SCHEMATHESIS_EXAMPLE_COUNT", "20"))
@@ -36,7 +36,7 @@ def test_generated_request_gets_a_documented_response(
         max_examples=EXAMPLE_COUNT, phases=[Phase.generate], suppress_health_check=list(HealthCheck)
     )
     @given(cases, st.booleans())
-    def check_case(case: Case, uses_existing_ids: bool) -> None:
+    def check_case(case: Case[Operation], uses_existing_ids: bool) -> None:
         # A generated id matches no row, so it would only ever reach the 404.
         if uses_existing_ids:
             case.path_parameters = build_valid_calls(caller).get(operation_id, ApiCall()).path

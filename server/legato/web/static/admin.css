@@ -21,13 +21,16 @@ body {
   align-items: center;
   gap: 8px;
 }
+.cluster:not(:has(*)) {
+  display: none;
+}
 .spread {
   justify-content: space-between;
 }
 .columns {
   display: grid;
   grid-template-columns: minmax(0, 3fr) minmax(0, 2fr);
-  gap: 16px;
+  gap: 16px 28px;
 }
 @media (max-width: 760px) {
   .columns {
@@ -149,7 +152,13 @@ body {
   font-size: 1rem;
   resize: vertical;
 }
-.field :is(input, textarea):focus-visible {
+.field textarea {
+  padding: 12px 16px;
+  border: 1px solid var(--control-stroke);
+  border-radius: 14px;
+  background: var(--raised-surface);
+}
+.field input:focus-visible {
   border-color: var(--accent-text);
   outline: 0;
   box-shadow: 0 1px 0 var(--accent-text);

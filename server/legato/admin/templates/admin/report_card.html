@@ -65,7 +65,7 @@
 
 {% macro earlier_reports(case) %}
   <section class="stack compact">
-    <h3 class="label">Earlier reports about this user</h3>
+    <h3 class="label">Earlier reports about {{ case.report.reported_user.nickname }}</h3>
     {% for report in case.earlier_reports %}
       <p class="cluster spread">
         <span>{{ reason_labels[report.reason] }} <span class="caption">· {{ report.target_type }} · {{ timestamp(report.created_at) }}</span></span>
