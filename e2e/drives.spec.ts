@@ -75,3 +75,22 @@ test('dragging along the charts moves a marker on the map', async ({ page }) => 
   await expect(scrubber).toHaveAttribute('aria-valuetext', /km\/h/);
   await expect(page.getByLabel('Selected position')).toBeVisible();
 });
+
+test('a sheet closes on a press outside it and on a swipe down', async ({ page }) => {
+  await signUp(page);
+  await saveDrives(page, [{ durationS: 90, fields: { title: 'Larch Pass' } }]);
+  await pressButton(page, /Larch Pass/);
+  const sheet = page.getByRole('dialog');
+
+  await pressButton(page, 'More options');
+  await getButton(page, 'Edit title').hover();
+  await page.mouse.click(195, 200);
+  await expect(sheet).toHaveCount(0);
+
+  await pressButton(page, /^Who can see it/);
+  await sheet.getByRole('heading').hover();
+  await page.mouse.down();
+  await page.mouse.move(195, 840, { steps: 10 });
+  await page.mouse.up();
+  await expect(sheet).toHaveCount(0);
+});

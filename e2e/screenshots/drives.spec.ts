@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import type { SyncStatus } from '../../src/services/sync/syncService';
 import { signIn, signUp, synchronize } from '../support/accounts';
 import { captureScreen } from '../support/capture';
 import { getButton, getVisibleText, pressButton } from '../support/controls';
@@ -179,4 +180,48 @@ test('Drive List offline, then empty', async ({ page }) => {
     await (await window.legato.getAccount()).drives.deleteDrive(id);
   }, driveId);
   await captureScreen(page, 'drive-list-empty', { isMain: true });
+});
+
+test('Drive Detail with a refused upload and no route, then deleted', async ({ page }) => {
+  await signUp(page);
+  await page.route('**/v1/drives/*', (route) =>
+    route.fulfill({
+      status: 413,
+      headers: { 'access-control-allow-origin': '*' },
+      json: { code: 'payload_too_large', message: 'The body is larger than 4 MB' },
+    }),
+  );
+  const driveId = await page.evaluate(() => {
+    const { saveDrive, simulator } = window.legato;
+    return saveDrive({ ...simulator.simulateCruise(), fixes: [] });
+  });
+  await synchronize(page);
+  await openLastDrive(page);
+  await captureScreen(page, 'drive-detail-refused');
+
+  await page.evaluate(
+    async (id) => (await window.legato.getAccount()).drives.deleteDrive(id),
+    driveId,
+  );
+  await captureScreen(page, 'drive-detail-deleted');
+});
+
+test('Drive List during a restore, and after one that failed', async ({ page }) => {
+  await signUp(page);
+  await synchronize(page);
+  await pressButton(page, 'All drives');
+  const setSyncStatus = (status: Partial<SyncStatus>) =>
+    page.evaluate(
+      async (changes) => (await window.legato.getAccount()).sync.store.setState(changes),
+      status,
+    );
+
+  await setSyncStatus({
+    isRestored: false,
+    isSyncing: true,
+    restoreProgress: { restoredCount: 150, totalCount: 420 },
+  });
+  await captureScreen(page, 'drive-list-restoring');
+  await setSyncStatus({ isSyncing: false, hasFailed: true, restoreProgress: null });
+  await captureScreen(page, 'drive-list-error');
 });

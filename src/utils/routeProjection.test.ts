@@ -1,4 +1,4 @@
-import { createProjection } from './routeProjection';
+import { createProjection, createRoundedSvgPath } from './routeProjection';
 
 const FRAME = { width: 100, height: 100, padding: 10 };
 
@@ -41,4 +41,20 @@ test('a degree of longitude is half as wide as a degree of latitude at 60° nort
   const [start, end] = route.map(createProjection(route, FRAME));
 
   expect((end.x - start.x) / (start.y - end.y)).toBeCloseTo(0.5);
+});
+
+test('a rounded corner starts at the radius, or halfway along a shorter segment', () => {
+  const points = [
+    { x: 0, y: 0 },
+    { x: 100, y: 0 },
+    { x: 100, y: 8 },
+  ];
+
+  expect(createRoundedSvgPath(points, 10)).toBe('M0.0 0.0L90.0 0.0Q100.0 0.0 100.0 4.0L100.0 8.0');
+});
+
+test('a rounded path through a repeated point has only finite numbers', () => {
+  const point = { x: 5, y: 5 };
+
+  expect(createRoundedSvgPath([point, point, point], 10)).not.toMatch(/NaN|Infinity/);
 });

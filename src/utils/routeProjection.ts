@@ -49,7 +49,31 @@ export function createProjection(
 }
 
 export function createSvgPath(points: Point[]): string {
+  return points.map((point, index) => `${index === 0 ? 'M' : 'L'}${formatPoint(point)}`).join('');
+}
+
+/** As `createSvgPath`, with each corner replaced by a curve that starts within `radius` of it. */
+export function createRoundedSvgPath(points: Point[], radius: number): string {
   return points
-    .map(({ x, y }, index) => `${index === 0 ? 'M' : 'L'}${x.toFixed(1)} ${y.toFixed(1)}`)
+    .map((point, index) => {
+      if (index === 0) return `M${formatPoint(point)}`;
+      if (index === points.length - 1) return `L${formatPoint(point)}`;
+      const curveStart = moveTowards(point, points[index - 1], radius);
+      const curveEnd = moveTowards(point, points[index + 1], radius);
+      return `L${formatPoint(curveStart)}Q${formatPoint(point)} ${formatPoint(curveEnd)}`;
+    })
     .join('');
+}
+
+/** Moves at most half of the way, so that the curves of neighbouring corners never cross. */
+function moveTowards(start: Point, target: Point, distance: number): Point {
+  const fraction = Math.min(0.5, distance / Math.hypot(target.x - start.x, target.y - start.y));
+  return {
+    x: start.x + (target.x - start.x) * fraction,
+    y: start.y + (target.y - start.y) * fraction,
+  };
+}
+
+function formatPoint({ x, y }: Point) {
+  return `${x.toFixed(1)} ${y.toFixed(1)}`;
 }

@@ -1,27 +1,26 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '../../theme/tokens';
 import { EdgeFade } from './EdgeFade';
-import { FloatingBar } from './FloatingBar';
 
-interface MapHeaderProps {
-  /** The map. */
+/** Blends a map into the top of a screen, under the status bar. */
+export function MapHeader({
+  children,
+  height,
+}: {
   children: ReactNode;
   height: number;
-  trailing?: ReactNode;
-}
-
-export function MapHeader({ children, height, trailing }: MapHeaderProps): ReactNode {
+}): ReactNode {
   const insets = useSafeAreaInsets();
 
   return (
     <View style={{ height }}>
-      <View style={StyleSheet.absoluteFill}>{children}</View>
-      <EdgeFade edge="top" height={insets.top + spacing.huge} />
-      <EdgeFade edge="bottom" height={spacing.huge} />
-      <FloatingBar trailing={trailing} />
+      {children}
+      <EdgeFade edge="top" height={insets.top + spacing.xxxl} />
+      {/* Short, because the map provider's attribution is near this edge. */}
+      <EdgeFade edge="bottom" height={spacing.xxl} />
     </View>
   );
 }

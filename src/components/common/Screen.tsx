@@ -25,6 +25,9 @@ interface ScreenProps {
   isEdgeToEdge?: boolean;
   contentStyle?: StyleProp<ViewStyle>;
   refreshControl?: ScrollViewProps['refreshControl'];
+  onScroll?: ScrollViewProps['onScroll'];
+  /** Positioned absolutely over the content, as a MapTopBar is. */
+  overlay?: ReactNode;
 }
 
 export function Screen({
@@ -35,6 +38,8 @@ export function Screen({
   isEdgeToEdge = false,
   contentStyle,
   refreshControl,
+  onScroll,
+  overlay,
 }: ScreenProps): ReactNode {
   const styles = useStyles();
   const topInset = useSafeAreaInsets().top;
@@ -54,6 +59,8 @@ export function Screen({
         <ScrollView
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
+          onScroll={onScroll}
+          scrollEventThrottle={32}
           contentContainerStyle={[
             styles.scrollContent,
             { paddingBottom: contentBottomInset + spacing.lg },
@@ -70,6 +77,7 @@ export function Screen({
       {footer ? (
         <View style={[styles.footer, { paddingBottom: footerBottomPadding }]}>{footer}</View>
       ) : null}
+      {overlay}
     </KeyboardAvoidingView>
   );
 }

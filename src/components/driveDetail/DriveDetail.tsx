@@ -5,6 +5,7 @@ import { ScrollView, View } from 'react-native';
 
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useEntitlements } from '../../hooks/useEntitlements';
+import { useMapScroll } from '../../hooks/useMapScroll';
 import type { Drive, Moment } from '../../models/drive';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { ActionSheet } from '../common/ActionSheet';
@@ -17,7 +18,6 @@ import { DriveMapHeader } from './DriveMapHeader';
 import { DriveSections } from './DriveSections';
 import { DriveTopBar } from './DriveTopBar';
 import { TitleSheet } from './TitleSheet';
-import { useMapScroll } from './useMapScroll';
 
 interface DriveDetailProps {
   drive: Drive;

@@ -3,7 +3,10 @@ import Svg, { Circle, Path } from 'react-native-svg';
 
 import { decodeRoute } from '../../analysis/polyline';
 import { useTheme } from '../../theme/ThemeProvider';
-import { createProjection, createSvgPath } from '../../utils/routeProjection';
+import { createProjection, createRoundedSvgPath } from '../../utils/routeProjection';
+
+/** A thumbnail polyline has few points, which looks jagged at the size of a card. */
+const CORNER_RADIUS = 8;
 
 export interface RouteDrawingProps {
   polyline: string[];
@@ -36,7 +39,7 @@ export function RouteDrawing({
     const projectCoordinate = createProjection(route.flat(), { width, height, padding });
     const lines = route.map((line) => line.map(projectCoordinate));
     return {
-      path: lines.map(createSvgPath).join(''),
+      path: lines.map((line) => createRoundedSvgPath(line, CORNER_RADIUS)).join(''),
       start: lines.at(0)?.at(0),
       end: lines.at(-1)?.at(-1),
     };

@@ -25,15 +25,7 @@ async function openRecording(recording: Recording) {
 }
 
 describe('the summary', () => {
-  test.each([
-    'Moving time, 52:14',
-    'Avg speed, 55 km/h',
-    'Top speed, 88 km/h',
-    'Elev gain, 914 m',
-    'Corners, 63',
-    'Twist index, 212 °/km',
-    'Smoothness 92 out of 100, Silky',
-  ])('shows "%s"', async (expectedLabel) => {
+  test('shows the statistics and the score', async () => {
     await openDrive({
       summary: {
         movingTimeS: 3134,
@@ -46,7 +38,16 @@ describe('the summary', () => {
       },
     });
 
-    expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
+    const expectedLabels = [
+      'Moving time, 52:14',
+      'Avg speed, 55 km/h',
+      'Top speed, 88 km/h',
+      'Elev gain, 914 m',
+      'Corners, 63',
+      'Twist index, 212 °/km',
+      'Smoothness 92 out of 100, Silky',
+    ];
+    for (const label of expectedLabels) expect(screen.getByLabelText(label)).toBeOnTheScreen();
   });
 
   test('shows the points lost per hour', async () => {
@@ -202,4 +203,15 @@ test('a drive that no longer exists says that it was deleted', async () => {
   renderApp(await startPhone(), 'DriveDetail', { driveId: 'deleted-drive' });
 
   expect(await screen.findByText('This drive is gone')).toBeOnTheScreen();
+});
+
+test('the owner sees that a moderator hid the drive', async () => {
+  const firstPhone = await startPhone();
+  const driveId = await addDrive(firstPhone.account);
+  await firstPhone.account.sync.synchronize();
+  firstPhone.user.drives.get(driveId)!.isHiddenByModerator = true;
+
+  renderApp(await startSecondPhone(firstPhone), 'DriveDetail', { driveId });
+
+  expect(await screen.findByText('Hidden by a moderator')).toBeOnTheScreen();
 });

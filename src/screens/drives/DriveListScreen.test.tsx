@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { DRIVE_PAGE_SIZE } from '../../hooks/useDrives';
 import { addDrive, PRO_SUBSCRIPTION } from '../../services/testing/factories';
 import { editOffline, startPhone, type TestPhone } from '../../services/testing/testPhone';
 import { pressControl, renderApp } from '../../testing/renderApp';
@@ -101,5 +102,25 @@ describe('a locked drive', () => {
     await pressControl('Delete');
 
     expect(await screen.findByText('15 drives · 150 km')).toBeOnTheScreen();
+  });
+});
+
+test('a history longer than one page loads the rest at the end of the list', async () => {
+  const phone = await startPhone(PRO_SUBSCRIPTION);
+  await addHistory(phone, DRIVE_PAGE_SIZE + 1);
+
+  renderApp(phone, 'DriveList');
+
+  expect(await screen.findByText('Drive 1')).toBeOnTheScreen();
+});
+
+test('a restore shows its progress', async () => {
+  const phone = await startPhone();
+  phone.account.sync.store.setState({ restoreProgress: { restoredCount: 50, totalCount: 200 } });
+
+  renderApp(phone, 'DriveList');
+
+  expect(await screen.findByLabelText('Restoring your drives')).toHaveAccessibilityValue({
+    now: 25,
   });
 });
