@@ -6,7 +6,7 @@ import {
   getState,
   START_TIME_MS,
   startIdlePhone,
-} from '../../services/recording/testing/recordingFixtures';
+} from '../../../dev/testing/recordingFixtures';
 import { addCar, addDrive, PRO_SUBSCRIPTION } from '../../services/testing/factories';
 import { startPhone } from '../../services/testing/testPhone';
 import { pressControl, renderApp } from '../../testing/renderApp';

@@ -11,7 +11,7 @@ import {
   killAndRelaunch,
   startIdlePhone,
   startRecordingPhone,
-} from '../../services/recording/testing/recordingFixtures';
+} from '../../../dev/testing/recordingFixtures';
 import type { TestPhone } from '../../services/testing/testPhone';
 import { pressControl, renderApp } from '../../testing/renderApp';
 

@@ -14,7 +14,7 @@ import {
   startIdlePhone,
   startRecordingPhone,
   stopAndSave,
-} from './testing/recordingFixtures';
+} from '../../../dev/testing/recordingFixtures';
 
 describe('start', () => {
   test('starts location updates and the motion sensors', async () => {

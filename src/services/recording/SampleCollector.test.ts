@@ -15,7 +15,7 @@ import {
   startIdlePhone,
   startRecordingPhone,
   stopAndSave,
-} from './testing/recordingFixtures';
+} from '../../../dev/testing/recordingFixtures';
 
 const getCollectorState = ({ account }: TestPhone) => account.recording.collector.store.getState();
 const hasLostSignal = (phone: TestPhone) =>

@@ -12,7 +12,7 @@ import {
   START_TIME_MS,
   startRecordingPhone,
   stopAndSave,
-} from './testing/recordingFixtures';
+} from '../../../dev/testing/recordingFixtures';
 
 const DAY_MS = 24 * 3600_000;
 const createTenMinuteDrive = () => simulateCruise({ durationS: 600, startedAt: START_TIME_MS });

@@ -1,11 +1,16 @@
-import { createFakeDevice, type FakeDevice } from '../../../../dev/fakes/createFakeDevice';
-import { replayRecording } from '../../../../dev/fakes/replayRecording';
-import { startInMemoryServer } from '../../../../dev/server/startInMemoryServer';
-import { simulateCruise } from '../../../../dev/simulator/scenarios';
-import type { LocationFix, Recording } from '../../../analysis/samples';
-import type { Drive } from '../../../models/drive';
-import { launchApp, relaunchPhone, signIn, type TestPhone } from '../../testing/testPhone';
-import type { RecordingState } from '../recordingState';
+import { createFakeDevice, type FakeDevice } from '../fakes/createFakeDevice';
+import { replayRecording } from '../fakes/replayRecording';
+import { startInMemoryServer } from '../server/startInMemoryServer';
+import { simulateCruise } from '../simulator/scenarios';
+import type { LocationFix, Recording } from '../../src/analysis/samples';
+import type { Drive } from '../../src/models/drive';
+import {
+  launchApp,
+  relaunchPhone,
+  signIn,
+  type TestPhone,
+} from '../../src/services/testing/testPhone';
+import type { RecordingState } from '../../src/services/recording/recordingState';
 
 export const START_TIME_MS = Date.UTC(2026, 5, 14, 7, 42);
 export const SAVE_CHOICES = { carId: null, audience: 'followers' } as const;
