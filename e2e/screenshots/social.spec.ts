@@ -138,5 +138,5 @@ test('own profile', async ({ page }) => {
   await pressButton(page, 'Change nickname');
   await page.getByRole('textbox').fill('mara_k');
   await expect(page.getByRole('alert')).toBeVisible();
-  await captureScreen(page, 'profile-nickname');
+  await captureScreen(page, 'change-nickname');
 });

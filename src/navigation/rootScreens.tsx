@@ -8,6 +8,7 @@ import { CommentsScreen } from '../screens/feed/CommentsScreen';
 import { PostScreen } from '../screens/feed/PostScreen';
 import { ExportScreen } from '../screens/export/ExportScreen';
 import { ImportScreen } from '../screens/import/ImportScreen';
+import { ChangeNicknameScreen } from '../screens/profile/ChangeNicknameScreen';
 import { Stack } from './stack';
 
 /** Registered in the root stack only, so they cover the tab bar. */
@@ -44,6 +45,7 @@ export const rootScreens = (
       component={CarFormScreen}
       options={{ animation: 'slide_from_bottom' }}
     />
+    <Stack.Screen name="ChangeNickname" component={ChangeNicknameScreen} />
     <Stack.Screen name="Comments" component={CommentsScreen} />
     <Stack.Screen name="Post" component={PostScreen} />
     <Stack.Screen name="Export" component={ExportScreen} />

@@ -40,6 +40,7 @@ export type AppRoutes = {
   LocationAccess: undefined;
   DriveDetail: { driveId: string; isNew?: boolean };
   DriveMap: { driveId: string };
+  ChangeNickname: undefined;
   Post: { driveId: string };
   Comments: { driveId: string; isComposing?: boolean };
   CarForm: { carId: string } | undefined;

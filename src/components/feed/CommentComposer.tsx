@@ -6,11 +6,12 @@ import { useViewer } from '../../hooks/social/useViewer';
 import { countRemainingCharacters } from '../../services/social/commentThread';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { useTheme } from '../../theme/ThemeProvider';
-import { radii, spacing } from '../../theme/tokens';
+import { radii } from '../../theme/tokens';
 import { fontFamilies } from '../../theme/typography';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
 import { UserAvatar } from '../social/UserAvatar';
+import { FooterBar } from './FooterBar';
 
 const COUNTER_THRESHOLD = 50;
 
@@ -36,7 +37,7 @@ export function CommentComposer({
   const isTooLong = remainingCount < 0;
 
   return (
-    <View style={styles.composer}>
+    <FooterBar>
       {remainingCount <= COUNTER_THRESHOLD && (
         <AppText
           variant="caption"
@@ -75,21 +76,11 @@ export function CommentComposer({
           style={styles.send}
         />
       </View>
-    </View>
+    </FooterBar>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  // The rule spans the screen, so the composer takes over the footer's padding.
-  composer: {
-    gap: spacing.xs,
-    marginTop: -spacing.md,
-    marginHorizontal: -spacing.gutter,
-    paddingTop: 10,
-    paddingHorizontal: spacing.gutter,
-    borderTopWidth: 1,
-    borderTopColor: colors.divider,
-  },
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: 10 },
   avatar: { marginBottom: 6 },
   input: {

@@ -9,9 +9,11 @@ import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
+import { InlineMessage } from '../common/InlineMessage';
 import { Numeral } from '../common/Numeral';
 import { type Statistic, StatRow } from '../common/StatRow';
 import { ScoreBreakdown } from '../drive/ScoreBreakdown';
+import { PostCarCard } from './PostCarCard';
 import { PostScore } from './PostScore';
 
 interface PostDetailsProps {
@@ -50,6 +52,10 @@ export function PostDetails({ card, post }: PostDetailsProps): ReactNode {
         <StatRow statistics={statistics} />
       </Card>
       {post && post.flowScore !== null && <ScoreBreakdown drive={post} />}
+      {card.car && <PostCarCard car={card.car} />}
+      {post?.showRouteEnds === false && (
+        <InlineMessage icon="shield-checkmark-outline" text={t('feed.post.endsHidden')} />
+      )}
     </View>
   );
 }

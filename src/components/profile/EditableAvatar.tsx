@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -12,7 +13,6 @@ import { Avatar } from '../common/Avatar';
 import { Icon } from '../common/Icon';
 import type { MenuRowProps } from '../common/MenuRow';
 import { PressableScale } from '../common/PressableScale';
-import { NicknameSheet } from './NicknameSheet';
 import { PROFILE_AVATAR_SIZE } from './ProfileHeader';
 
 /** The user's own avatar. It opens the menu that changes the photo and the nickname. */
@@ -22,8 +22,8 @@ export function EditableAvatar(): ReactNode {
   const viewer = useViewer();
   const { uri, pickAvatar, removeAvatar } = useAvatar();
   const showSnackbar = useShowSnackbar();
-  const [openSheet, setOpenSheet] = useState<'menu' | 'nickname' | null>(null);
-  const closeSheet = () => setOpenSheet(null);
+  const navigation = useNavigation();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
   const showPhotoError = () =>
     showSnackbar({ icon: 'alert-circle-outline', message: t('profile.edit.photoError') });
 
@@ -36,7 +36,7 @@ export function EditableAvatar(): ReactNode {
     {
       icon: 'at-outline',
       label: t('profile.edit.changeNickname'),
-      onPress: () => setOpenSheet('nickname'),
+      onPress: () => navigation.navigate('ChangeNickname'),
     },
   ];
   if (uri) {
@@ -52,7 +52,7 @@ export function EditableAvatar(): ReactNode {
     <>
       <PressableScale
         accessibilityLabel={t('profile.edit.open')}
-        onPress={() => setOpenSheet('menu')}
+        onPress={() => setIsMenuOpen(true)}
       >
         <Avatar
           userId={viewer.id}
@@ -65,12 +65,11 @@ export function EditableAvatar(): ReactNode {
         </View>
       </PressableScale>
       <ActionSheet
-        isOpen={openSheet === 'menu'}
+        isOpen={isMenuOpen}
         title={t('profile.edit.open')}
         actions={actions}
-        onClose={closeSheet}
+        onClose={() => setIsMenuOpen(false)}
       />
-      {openSheet === 'nickname' && <NicknameSheet onClose={closeSheet} />}
     </>
   );
 }

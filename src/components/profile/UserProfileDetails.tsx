@@ -6,6 +6,7 @@ import type { PostCard, ProfileDetails } from '../../api/socialTypes';
 import { useComparedCars } from '../../hooks/social/useComparedCars';
 import type { PagedList } from '../../hooks/social/usePagedQuery';
 import { useFormatSharedDistance } from '../../hooks/social/useSharedDistance';
+import { useAccountServices } from '../../hooks/useServices';
 import { Card } from '../common/Card';
 import { SectionHeader } from '../common/SectionHeader';
 import { CarTiles } from './CarTiles';
@@ -23,6 +24,7 @@ export function UserProfileDetails({ userId, details, posts }: UserProfileDetail
   const { t } = useTranslation();
   const navigation = useNavigation();
   const formatDistance = useFormatSharedDistance();
+  const isViewer = userId === useAccountServices().accountId;
   const cars = useComparedCars(details.cars);
   const openComparison = () => navigation.navigate('CompareUserCars', { userId });
   const comparison = { label: t('profile.cars.compare'), onPress: openComparison };
@@ -31,7 +33,7 @@ export function UserProfileDetails({ userId, details, posts }: UserProfileDetail
     <>
       <Card isPadded={false}>
         <TotalsSummary
-          label={t('profile.totals.sharedDrives')}
+          label={t(isViewer ? 'profile.totals.allTime' : 'profile.totals.sharedDrives')}
           distance={formatDistance(details.totals.distanceKm)}
           avgScore={details.totals.avgScore}
         />

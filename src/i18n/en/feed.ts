@@ -38,7 +38,7 @@ export const feed = {
       title: 'This drive isn’t available',
       message: 'It was deleted, or it’s no longer shared with you.',
     },
-    endsHidden: 'Start and end are hidden',
+    endsHidden: 'The route’s start and end are hidden.',
     ownPost: 'Speeds, times and moments are only there.',
     openDriveDetail: 'Open full drive',
     elevationGain: 'Elev gain',

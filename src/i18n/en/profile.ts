@@ -23,6 +23,8 @@ export const profile = {
     choosePhoto: 'Choose a photo',
     removePhoto: 'Remove photo',
     changeNickname: 'Change nickname',
+    nicknameExplanation:
+      'Friends find you by your nickname. Once you change it, anyone can take your old one.',
     photoTooLarge: 'It’s too large. Choose another.',
     photoUnsupported: 'We can’t read that kind of image. Choose another.',
     photoRefused: 'Your photo wasn’t uploaded',

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../../components/common/IconButton';
+import { MapTopBar } from '../../components/common/MapTopBar';
 import { MenuRow } from '../../components/common/MenuRow';
 import { NavigationBar } from '../../components/common/NavigationBar';
 import { OfflineBanner } from '../../components/common/OfflineBanner';
@@ -18,6 +19,8 @@ import { PostMap } from '../../components/feed/PostMap';
 import { RemoteFallback } from '../../components/social/RemoteFallback';
 import { usePost } from '../../hooks/social/usePosts';
 import { useOpenSafetySheet } from '../../hooks/social/useSafetySheet';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useMapScroll } from '../../hooks/useMapScroll';
 import { useAccountServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme/tokens';
@@ -27,6 +30,8 @@ export function PostScreen({ navigation, route }: ScreenProps<'Post'>): ReactNod
   const { t } = useTranslation();
   const { accountId } = useAccountServices();
   const openSafetySheet = useOpenSafetySheet();
+  const format = useFormatters();
+  const { mapHeight, isMapHidden, handleScroll } = useMapScroll();
   const { post, card, ...state } = usePost(driveId);
 
   if (!card) {
@@ -44,10 +49,10 @@ export function PostScreen({ navigation, route }: ScreenProps<'Post'>): ReactNod
 
   const { author } = card;
   const isOwnPost = author.id === accountId;
-  const optionsButton = (
+  const renderOptionsButton = (variant: 'plain' | 'blurred') => (
     <IconButton
       icon="ellipsis-horizontal"
-      variant="blurred"
+      variant={variant}
       accessibilityLabel={t('feed.card.options', { nickname: author.nickname })}
       onPress={() =>
         openSafetySheet({
@@ -61,8 +66,25 @@ export function PostScreen({ navigation, route }: ScreenProps<'Post'>): ReactNod
   );
 
   return (
-    <Screen isEdgeToEdge contentStyle={styles.content} footer={<PostFooter post={card} />}>
-      <PostMap card={card} post={post} trailing={!isOwnPost && optionsButton} />
+    <Screen
+      isEdgeToEdge
+      contentStyle={styles.content}
+      onScroll={handleScroll}
+      footer={<PostFooter post={card} />}
+      overlay={
+        <MapTopBar
+          isSolid={isMapHidden}
+          title={format.shortDriveTitle(card)}
+          subtitle={author.nickname}
+          trailing={isOwnPost ? undefined : renderOptionsButton}
+        />
+      }
+    >
+      <PostMap
+        polyline={post?.polyline ?? card.thumbnailPolyline}
+        car={card.car}
+        height={mapHeight}
+      />
       <View style={styles.body}>
         <PostAuthor post={card} style={styles.author} />
         <OfflineBanner />
