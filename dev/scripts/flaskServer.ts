@@ -68,7 +68,16 @@ export async function startFlaskServer(
 ): Promise<FlaskServer> {
   runServerTool(['python', '-m', 'dev.database'], environment);
   const api = spawnServerTool(
-    ['gunicorn', '-c', 'python:legato.gunicorn_config', '-b', `${host}:${port}`, 'dev.wsgi:app'],
+    [
+      'gunicorn',
+      '-c',
+      'python:legato.gunicorn_config',
+      '--log-level',
+      'warning',
+      '-b',
+      `${host}:${port}`,
+      'dev.wsgi:app',
+    ],
     environment,
   );
   const worker = spawnServerTool(

@@ -1,11 +1,9 @@
-import { runServerTool, type ServerEnvironment } from '../../dev/scripts/flaskServer';
+import { runServerTool } from '../../dev/scripts/flaskServer';
+import type { TemporaryServer } from '../../dev/scripts/temporaryServer';
 
 /** What the global setup started. It reaches the test workers through the environment. */
-export interface Stack {
+interface Stack extends TemporaryServer {
   appUrl: string;
-  apiUrl: string;
-  inboxUrl: string;
-  serverEnvironment: ServerEnvironment;
 }
 
 export function publishStack(stack: Stack): void {
@@ -19,8 +17,7 @@ export function getStack(): Stack {
 const QUERY_PROGRAM = `
 import json, os, sys, psycopg
 from psycopg.rows import dict_row
-from dev.database import get_libpq_url
-with psycopg.connect(get_libpq_url(os.environ["DATABASE_URL"]), row_factory=dict_row) as connection:
+with psycopg.connect(os.environ["DATABASE_URL"].replace("+psycopg", "", 1), row_factory=dict_row) as connection:
     cursor = connection.execute(sys.argv[1], sys.argv[2:])
     print(json.dumps(cursor.fetchall() if cursor.description else [], default=str))
 `;

@@ -18,7 +18,7 @@ export function AccountSettings(): ReactNode {
         <MenuRow
           icon="log-out-outline"
           label={t('settings.signOut.label')}
-          value={email}
+          description={email}
           onPress={() => setIsSignOutOpen(true)}
         />
         <DeleteAccountRow />

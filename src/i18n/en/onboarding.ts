@@ -19,7 +19,7 @@ export const onboarding = {
     title: 'Allow location',
     message:
       'Legato uses your location to draw your route and score your drive, even when the screen is off or the app is closed.',
-    precise: { title: 'Choose Precise', message: 'An approximate position can’t follow a road.' },
+    precise: { title: 'Choose Precise', message: 'A rough position can’t follow a road.' },
     background: {
       title: 'Then choose Always',
       message: 'So a drive keeps recording in your pocket.',

@@ -15,8 +15,8 @@ export const pro = {
   trialBadge: '{{dayCount}} days free',
   startTrial: 'Start {{dayCount}}-day free trial',
   subscribe: 'Subscribe',
-  trialTerms: 'Then {{price}}. Renews until you cancel in the store.',
-  terms: '{{price}}. Renews until you cancel in the store.',
+  trialTerms: 'Then {{price}}. Renews until you cancel.',
+  terms: '{{price}}. Renews until you cancel.',
   restore: 'Restore purchases',
   checking: {
     title: 'Checking purchase',

@@ -20,7 +20,7 @@ export const settings = {
     label: 'Delete account',
     title: 'Delete your account?',
     message: 'Your drives, cars, roads and comments are erased right away. This can’t be undone.',
-    billing: 'This doesn’t stop a subscription. Cancel that in the store.',
+    billing: 'A subscription keeps billing until you cancel it in the store.',
     offline: 'You need a connection to delete your account.',
     confirm: 'Confirm',
     cancel: 'Keep my account',
