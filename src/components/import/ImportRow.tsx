@@ -5,8 +5,8 @@ import { StyleSheet } from 'react-native';
 import { MAX_GPX_SIZE_MB } from '../../analysis/gpx/readGpx';
 import type { ImportItem } from '../../hooks/useImport';
 import { spacing } from '../../theme/tokens';
+import { AppText } from '../common/AppText';
 import { DescriptionRow } from '../common/DescriptionRow';
-import { InlineMessage } from '../common/InlineMessage';
 import { ProgressBar } from '../common/ProgressBar';
 import { DriveRow } from '../drive/DriveRow';
 
@@ -35,7 +35,11 @@ export const ImportRow = memo(function ImportRow({
       return (
         <DriveRow
           drive={state.drive}
-          status={<InlineMessage tone="success" text={fileName} />}
+          status={
+            <AppText variant="caption" color="green" numberOfLines={1} ellipsizeMode="middle">
+              {fileName}
+            </AppText>
+          }
           onPress={() => onOpenDrive(state.drive.id)}
         />
       );

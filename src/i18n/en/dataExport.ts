@@ -3,11 +3,11 @@ export const dataExport = {
   heading: 'Your data, in one file',
   message: 'Everything Legato stores about you, in a ZIP that other apps can read.',
   contents: {
-    drives: { title: 'Drives', description: 'A GPX file for each, with scores and moments' },
+    drives: { title: 'Drives', description: 'GPX files, scores and moments' },
     garage: { title: 'Cars and roads', description: 'Specifications, photos and every run' },
     account: {
       title: 'Account and activity',
-      description: 'Profile, comments, likes, follows and blocks',
+      description: 'Profile, comments, likes and follows',
     },
   },
   privacy: 'The file shows where each drive starts and ends. Share it with care.',
@@ -22,7 +22,7 @@ export const dataExport = {
   },
   finished: {
     title: 'Your export is ready',
-    message: 'Save it to your files or send it to another device.',
+    message: 'Save it, or send it to another device.',
     details_one: '{{count}} drive · {{size}} MB',
     details_other: '{{count}} drives · {{size}} MB',
     share: 'Save or share',

@@ -1,12 +1,12 @@
 export const gpxImport = {
   title: 'Import drives',
-  heading: 'Bring your drives with you',
+  heading: 'Bring your history',
   message: 'Choose GPX files from another app, a dashcam or a GPS logger.',
   notes: {
     private: { title: 'Only you can see them', description: 'Until you change a drive’s audience' },
     score: {
       title: 'Scored when the file has speeds',
-      description: 'Braking only, as GPX holds no motion data',
+      description: 'Braking only: GPX has no motion data',
     },
     leaderboards: { title: 'Off the leaderboards', description: 'They count in your own totals' },
   },

@@ -25,6 +25,12 @@ export function ExportScreen({ navigation }: ScreenProps<'Export'>): ReactNode {
   const isRunning = state.status === 'running';
   const { sheetProps } = useDiscardGuard(isRunning);
 
+  function handleStart() {
+    // A question about leaving may remain from a run that ended before it was answered.
+    sheetProps.onClose();
+    void startExport();
+  }
+
   function renderContent() {
     if (state.status === 'running') return <ExportProgressView progress={state.progress} />;
     if (state.status === 'finished') return <ExportFileView file={state.file} />;
@@ -81,7 +87,7 @@ export function ExportScreen({ navigation }: ScreenProps<'Export'>): ReactNode {
         <PillButton
           label={t(state.status === 'failed' ? 'common.tryAgain' : 'dataExport.start')}
           isDisabled={!isOnline}
-          onPress={() => void startExport()}
+          onPress={handleStart}
         />
       </>
     );
@@ -91,7 +97,7 @@ export function ExportScreen({ navigation }: ScreenProps<'Export'>): ReactNode {
     <Screen header={<NavigationBar title={t('dataExport.title')} />} footer={renderFooter()}>
       {renderContent()}
       <ConfirmSheet
-        isOpen={sheetProps.isOpen}
+        isOpen={sheetProps.isOpen && isRunning}
         onClose={sheetProps.onClose}
         onConfirm={sheetProps.onDiscard}
         icon="stop-circle-outline"

@@ -25,6 +25,12 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>): ReactNode {
     [navigation],
   );
 
+  function handleChoose() {
+    // A question about leaving may remain from an import that ended before it was answered.
+    sheetProps.onClose();
+    void pickFiles();
+  }
+
   const footer = isImporting ? (
     <PillButton variant="secondary" label={t('gpxImport.stop')} onPress={cancelImport} />
   ) : (
@@ -37,7 +43,7 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>): ReactNode {
         variant={hasItems ? 'secondary' : 'primary'}
         label={t(hasItems ? 'gpxImport.chooseMore' : 'gpxImport.choose')}
         isLoading={phase === 'picking'}
-        onPress={() => void pickFiles()}
+        onPress={handleChoose}
       />
     </>
   );
@@ -59,7 +65,7 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>): ReactNode {
         <ImportIntroduction />
       )}
       <ConfirmSheet
-        isOpen={sheetProps.isOpen}
+        isOpen={sheetProps.isOpen && isImporting}
         onClose={sheetProps.onClose}
         onConfirm={sheetProps.onDiscard}
         icon="stop-circle-outline"
