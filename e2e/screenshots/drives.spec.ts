@@ -60,9 +60,10 @@ test('Drive Detail with Pro', async ({ page }) => {
   await getButton(page, /Hard braking/)
     .first()
     .click();
-  await captureScreen(page, 'drive-moment', { isMain: true });
   await pressButton(page, 'Next moment');
   await captureScreen(page, 'drive-moment-next');
+  await pressButton(page, 'Previous moment');
+  await captureScreen(page, 'drive-moment', { isMain: true });
   await pressButton(page, 'Close');
 
   await pressButton(page, 'Open the full map');
@@ -88,7 +89,8 @@ test('Drive Detail sheets', async ({ page }) => {
   await pressButton(page, 'More options');
   await captureScreen(page, 'drive-menu');
   await pressButton(page, 'Edit title');
-  await page.getByRole('textbox', { name: 'Title' }).fill('Larch Pass at dawn');
+  await expect(page.getByRole('textbox', { name: 'Title' })).toBeFocused();
+  await page.keyboard.type('Larch Pass at dawn');
   await captureScreen(page, 'drive-title-sheet');
   await pressButton(page, 'Close');
   await captureScreen(page, 'drive-title-discard');

@@ -5,6 +5,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { computePointsPerHour } from '../../analysis/score';
 import type { DriveSummary, PenaltyCategory } from '../../analysis/types';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsCompactWindow } from '../../hooks/useIsCompactWindow';
 import { getScoreColor } from '../../theme/scoreBands';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
@@ -31,6 +32,7 @@ interface CategoryScoreProps {
 function CategoryScore({ category, score, pointsLost = null, movingTimeS }: CategoryScoreProps) {
   const { t } = useTranslation();
   const format = useFormatters();
+  const isCompact = useIsCompactWindow();
   const pointsPerHour =
     movingTimeS === undefined ? null : computePointsPerHour(pointsLost, movingTimeS);
 
@@ -39,7 +41,7 @@ function CategoryScore({ category, score, pointsLost = null, movingTimeS }: Cate
       <AppText variant="label" numberOfLines={1} adjustsFontSizeToFit>
         {t(`common.category.${category}`)}
       </AppText>
-      <View style={styles.scoreLine}>
+      <View style={[styles.scoreLine, !isCompact && styles.inlineScoreLine]}>
         {score === null ? (
           <AppText variant="caption" style={styles.notMeasured}>
             {t('common.score.notMeasured')}
@@ -104,12 +106,9 @@ const styles = StyleSheet.create({
   category: { flex: 1, gap: spacing.xs },
   scoreLine: {
     flexGrow: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    columnGap: 6,
     minHeight: 34,
   },
+  inlineScoreLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
   notMeasured: { marginTop: 10, flexShrink: 1 },
   // An empty line keeps the bar of an unmeasured category level with the others.
   rate: { minHeight: 14, marginTop: spacing.xs },

@@ -81,13 +81,15 @@ export function DriveDetail({ drive, moments, isScoreAnimated }: DriveDetailProp
           selectedMoment={selectedMoment}
           onSelect={showMoment}
         />
-        <DriveSections
-          drive={drive}
-          moments={moments}
-          isScoreAnimated={isScoreAnimated}
-          onEditTitle={editTitle}
-          onSelectMoment={showMoment}
-        />
+        <View collapsable={false} style={selectedMoment && styles.hiddenSections}>
+          <DriveSections
+            drive={drive}
+            moments={moments}
+            isScoreAnimated={isScoreAnimated}
+            onEditTitle={editTitle}
+            onSelectMoment={showMoment}
+          />
+        </View>
       </ScrollView>
       <DriveTopBar
         drive={drive}
@@ -117,4 +119,6 @@ export function DriveDetail({ drive, moments, isScoreAnimated }: DriveDetailProp
 
 const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
+  // The moment sheet has no scrim, so the top of the sections would show between it and the map.
+  hiddenSections: { opacity: 0 },
 }));

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsCompactWindow } from '../../hooks/useIsCompactWindow';
 import type { Drive } from '../../models/drive';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
@@ -11,7 +12,6 @@ import { Numeral } from '../common/Numeral';
 import { PressableScale } from '../common/PressableScale';
 import { DriveScore } from '../drive/DriveScore';
 
-const COMPACT_WINDOW_WIDTH = 360;
 /** A longer title would take more than two lines beside the ring, so it gets the full width. */
 const MAX_INLINE_TITLE_LENGTH = 30;
 
@@ -28,9 +28,9 @@ export function DriveHeadline({
 }: DriveHeadlineProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormatters();
-  const { width, fontScale } = useWindowDimensions();
+  const { fontScale } = useWindowDimensions();
   const { startedAt, endedAt, timeZone } = drive;
-  const isCompact = width < COMPACT_WINDOW_WIDTH;
+  const isCompact = useIsCompactWindow();
   const title = format.driveTitle(drive);
   const isTitleInline = title.length * fontScale <= MAX_INLINE_TITLE_LENGTH;
 

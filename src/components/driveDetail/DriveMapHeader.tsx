@@ -7,6 +7,7 @@ import { spacing } from '../../theme/tokens';
 import { InlineMessage } from '../common/InlineMessage';
 import { MapHeader } from '../common/MapHeader';
 import { MomentMap } from '../moments/MomentMap';
+import { useHeightAboveMomentSheet } from '../moments/MomentSheet';
 
 /** Room for a pin's pill around the route. */
 const ROUTE_MARGIN = 46;
@@ -18,10 +19,12 @@ interface DriveMapHeaderProps extends Omit<ComponentProps<typeof MomentMap>, 'pa
 
 export function DriveMapHeader({ height, ...mapProps }: DriveMapHeaderProps): ReactNode {
   const { t } = useTranslation();
+  const uncoveredHeight = useHeightAboveMomentSheet();
+  const routeBottom = ROUTE_MARGIN + spacing.md;
   const padding = {
     top: useSafeAreaInsets().top + BUTTON_ROW_HEIGHT + ROUTE_MARGIN,
     right: ROUTE_MARGIN,
-    bottom: ROUTE_MARGIN + spacing.md,
+    bottom: mapProps.selectedMoment ? Math.max(routeBottom, height - uncoveredHeight) : routeBottom,
     left: ROUTE_MARGIN,
   };
 

@@ -8,7 +8,7 @@ import { spacing } from '../../theme/tokens';
 import { EdgeFade } from '../common/EdgeFade';
 import { FloatingBar } from '../common/FloatingBar';
 import { MomentMap } from '../moments/MomentMap';
-import { MOMENT_SHEET_HEIGHT, MomentSheet } from '../moments/MomentSheet';
+import { MomentSheet, useHeightAboveMomentSheet } from '../moments/MomentSheet';
 import { useMomentSelection } from '../moments/useMomentSelection';
 
 const SIDE_MARGIN = 52;
@@ -18,7 +18,7 @@ const END_MARGIN = 96;
 export function FullDriveMap({ drive, moments }: { drive: Drive; moments: Moment[] }): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const sheetHeight = Math.min(MOMENT_SHEET_HEIGHT, useWindowDimensions().height * 0.6);
+  const sheetHeight = useWindowDimensions().height - useHeightAboveMomentSheet();
   const { selectedMoment, selectMoment, clearSelection } = useMomentSelection(moments);
 
   const padding = {

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { BRAKING_THRESHOLD_G } from '../../analysis/events/detectEvents';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -18,8 +18,15 @@ import { getMomentType, momentAppearances } from './momentAppearance';
 import { MomentTrace } from './MomentTrace';
 import { useMomentForce } from './useMomentForce';
 
-/** About the sheet's height at the default text size, for keeping a map's focus clear of it. */
-export const MOMENT_SHEET_HEIGHT = 470;
+/** Approximate, at the default text size. */
+const SHEET_HEIGHT = 470;
+/** Fitting a map into less would zoom it out too far to show the moment's road. */
+const MIN_FOCUS_HEIGHT = 180;
+
+/** The part of the window in which a map should show the selected moment. */
+export function useHeightAboveMomentSheet(): number {
+  return Math.max(MIN_FOCUS_HEIGHT, useWindowDimensions().height - SHEET_HEIGHT);
+}
 
 interface MomentSheetProps {
   drive: Pick<Drive, 'id' | 'timeZone'>;
