@@ -7,8 +7,16 @@ from legato.schemas.base import RequestSchema, Schema
 from legato.schemas.fields import reject_unstorable_characters, text_rules
 from legato.schemas.me import Me
 
+
+def normalize_email(email: str) -> str:
+    """Flask-Mail can encode an international domain, but not such a mailbox name."""
+    if not email.rpartition("@")[0].isascii():
+        raise ValueError("the part before the @ must be ASCII")
+    return email.lower()
+
+
 Email = Annotated[
-    EmailStr, BeforeValidator(reject_unstorable_characters), AfterValidator(str.lower)
+    EmailStr, BeforeValidator(reject_unstorable_characters), AfterValidator(normalize_email)
 ]
 
 

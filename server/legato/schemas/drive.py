@@ -60,12 +60,8 @@ class Moment(Schema):
 class DriveContent(Schema):
     """The fields that the device computes and the server stores unchanged."""
 
-    time_zone: TimeZoneName
     source: DriveSource
-    import_hash: Annotated[str, *text_rules(1, 128)] | None
     analysis_version: Count
-    started_at: UtcDatetime
-    ended_at: UtcDatetime
     distance_m: Quantity
     moving_time_s: Count
     avg_speed_kmh: Quantity
@@ -82,10 +78,6 @@ class DriveContent(Schema):
     corner_points_lost: Quantity | None
     motion_coverage: Annotated[float, Field(ge=0, le=1)]
     unscored_reason: UnscoredReason | None
-    polyline: Route
-    shared_polyline: Route
-    thumbnail_polyline: ThumbnailRoute
-    shared_thumbnail_polyline: ThumbnailRoute
     moments: Annotated[list[Moment], Field(fail_fast=True)]
 
 
@@ -95,6 +87,14 @@ class DriveCreate(DriveContent):
     audience: Audience
     show_route_ends: bool
     track_url: MediaUrl | None
+    time_zone: TimeZoneName
+    import_hash: Annotated[str, *text_rules(1, 128)] | None
+    started_at: UtcDatetime
+    ended_at: UtcDatetime
+    polyline: Route
+    shared_polyline: Route
+    thumbnail_polyline: ThumbnailRoute
+    shared_thumbnail_polyline: ThumbnailRoute
 
     @field_validator("started_at")
     @classmethod
@@ -122,6 +122,8 @@ class DriveUpdate(RequestSchema):
     show_route_ends: bool = omittable()
 
 
+# Stored routes, times and zone names are not held to the input rules again: the check is slow,
+# and a zone that the time zone database later drops must not make the drive unreadable.
 class Drive(DriveContent):
     id: UUID
     car_id: UUID | None
@@ -129,6 +131,14 @@ class Drive(DriveContent):
     audience: Audience
     show_route_ends: bool
     track_url: str | None
+    time_zone: str
+    import_hash: str | None
+    started_at: datetime
+    ended_at: datetime
+    polyline: list[str]
+    shared_polyline: list[str]
+    thumbnail_polyline: list[str]
+    shared_thumbnail_polyline: list[str]
     is_hidden_by_moderator: bool
     created_at: datetime
     revision: int

@@ -4,7 +4,7 @@ import hmac
 import logging
 import secrets
 from datetime import timedelta
-from smtplib import SMTPRecipientsRefused
+from smtplib import SMTPException, SMTPRecipientsRefused
 from uuid import UUID, uuid4
 
 from sqlalchemy import delete, select
@@ -28,6 +28,7 @@ SEND_CODE_TASK = "sign_in.send_code"
 CODE_DIGIT_COUNT = 6
 CODE_LIFETIME_MINUTES = 10
 MAX_ATTEMPT_COUNT = 5
+FIRST_PERMANENT_SMTP_STATUS = 500
 # No work factor protects a million possibilities; keying the code with the secret key does.
 CODE_HASH_METHOD = "pbkdf2:sha256:1000"
 
@@ -62,8 +63,13 @@ def send_code(challenge_id: UUID) -> None:
     body = MAIL_BODY.format(code=code, lifetime_minutes=CODE_LIFETIME_MINUTES)
     try:
         send_mail(challenge.email, MAIL_SUBJECT.format(code=code), body)
-    except SMTPRecipientsRefused:
-        logger.warning("SMTP server refused the recipient of challenge_id=%s", challenge_id)
+    except SMTPRecipientsRefused as error:
+        # The error's text names the recipient, who must not appear in the logs.
+        [(status, _)] = error.recipients.values()
+        message = f"recipient of challenge_id={challenge_id} refused with SMTP status {status}"
+        if status < FIRST_PERMANENT_SMTP_STATUS:
+            raise SMTPException(message) from None
+        logger.warning(message)
 
 
 def sign_in(challenge_id: UUID, code: str) -> SignInResult:

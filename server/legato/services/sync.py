@@ -5,7 +5,16 @@ from itertools import accumulate
 from typing import NamedTuple, TypeVar
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, bindparam, func, literal, select, union_all
+from sqlalchemy import (
+    ColumnElement,
+    Executable,
+    Select,
+    bindparam,
+    func,
+    literal,
+    select,
+    union_all,
+)
 
 from legato.core.extensions import db
 from legato.core.http import BYTES_PER_MB
@@ -48,10 +57,17 @@ SELECT_CHANGES = (
     .order_by(ALL_CHANGES.c.revision)
     .limit(MAX_PAGE_CHANGE_COUNT)
 )
+SELECT_REVISION_RANGE: dict[type[Synced], Executable] = {
+    model: select(model)
+    .where(model.owner_id == bindparam("owner_id"))
+    .where(model.revision.between(bindparam("first"), bindparam("last")))
+    .order_by(model.revision)
+    for model in (Car, Drive, Road, RoadRun, Tombstone)
+}
 
 
 def get_sync_page(owner_id: UUID, cursor: int) -> SyncPage:
-    rows = db.session.execute(SELECT_CHANGES, {"owner_id": owner_id, "cursor": cursor})
+    rows = db.session.connection().execute(SELECT_CHANGES, {"owner_id": owner_id, "cursor": cursor})
     changes = limit_page_bytes([Change(*row) for row in rows])
     remaining_count = changes[0].total_count - len(changes) if changes else 0
 
@@ -90,11 +106,8 @@ def load_changed_rows(
     revisions = [change.revision for change in changes if change.model_name == model.__name__]
     if not revisions:
         return []
-    return db.session.scalars(
-        select(model)
-        .where(model.owner_id == owner_id, model.revision.between(revisions[0], revisions[-1]))
-        .order_by(model.revision)
-    ).all()
+    parameters = {"owner_id": owner_id, "first": revisions[0], "last": revisions[-1]}
+    return db.session.scalars(SELECT_REVISION_RANGE[model], parameters).all()
 
 
 def get_deleted_ids(tombstones: Sequence[Tombstone], entity_type: EntityType) -> list[UUID]:

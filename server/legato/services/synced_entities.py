@@ -6,7 +6,7 @@ Callers hold the owner's row lock.
 from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import Executable, bindparam, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.exc import IntegrityError
 
@@ -16,15 +16,31 @@ from legato.models.car import Car
 from legato.models.drive import Drive
 from legato.models.enums import EntityType
 from legato.models.road import Road
-from legato.models.sync import Tombstone
+from legato.models.sync import Synced, Tombstone
 
-ENTITY_TYPES = {Car: EntityType.CAR, Drive: EntityType.DRIVE, Road: EntityType.ROAD}
+ENTITY_TYPES: dict[type[Car | Drive | Road], EntityType] = {
+    Car: EntityType.CAR,
+    Drive: EntityType.DRIVE,
+    Road: EntityType.ROAD,
+}
+
+SELECT_OWN_ENTITY: dict[type[Synced], Executable] = {
+    model: select(model).where(model.id == bindparam("id"), model.owner_id == bindparam("owner_id"))
+    for model in ENTITY_TYPES
+}
+SELECT_TOMBSTONE = select(Tombstone.revision).filter_by(
+    owner_id=bindparam("owner_id"), entity_type=bindparam("type"), entity_id=bindparam("id")
+)
+INSERT_TOMBSTONE = insert(Tombstone).on_conflict_do_nothing()
 
 EntityT = TypeVar("EntityT", Car, Drive, Road)
 
 
 def find_own_entity(model: type[EntityT], owner_id: UUID, entity_id: UUID) -> EntityT | None:
-    return db.session.scalar(select(model).where(model.id == entity_id, model.owner_id == owner_id))
+    entity: EntityT | None = db.session.scalar(
+        SELECT_OWN_ENTITY[model], {"id": entity_id, "owner_id": owner_id}
+    )
+    return entity
 
 
 def find_undeleted_entity(model: type[EntityT], owner_id: UUID, entity_id: UUID) -> EntityT | None:
@@ -33,7 +49,8 @@ def find_undeleted_entity(model: type[EntityT], owner_id: UUID, entity_id: UUID)
     if entity is not None:
         return entity
     entity_type = ENTITY_TYPES[model]
-    if db.session.get(Tombstone, (owner_id, entity_type, entity_id)) is not None:
+    key = {"owner_id": owner_id, "type": entity_type, "id": entity_id}
+    if db.session.connection().scalar(SELECT_TOMBSTONE, key) is not None:
         raise ApiError(ErrorCode.GONE, 410, f"The {entity_type} has been deleted.")
     return None
 
@@ -64,8 +81,5 @@ def apply_changes(entity: object, changes: dict[str, object]) -> None:
 def insert_tombstone(
     entity_type: EntityType, owner_id: UUID, entity_id: UUID, revision: int
 ) -> None:
-    db.session.execute(
-        insert(Tombstone)
-        .values(owner_id=owner_id, entity_type=entity_type, entity_id=entity_id, revision=revision)
-        .on_conflict_do_nothing()
-    )
+    key = {"owner_id": owner_id, "entity_type": entity_type, "entity_id": entity_id}
+    db.session.connection().execute(INSERT_TOMBSTONE, {**key, "revision": revision})

@@ -4,6 +4,7 @@ from collections.abc import Iterator
 from datetime import timedelta
 from email.message import EmailMessage
 from pathlib import Path
+from smtplib import SMTPException
 
 import pytest
 import trustme
@@ -61,6 +62,43 @@ def test_silent_server_times_out(settings: Settings) -> None:
 
         with pytest.raises(OSError, match="timed out"):
             send_mail(EMAIL, "Subject", "Body")
+
+
+def test_international_domain_receives_mail(client: FlaskClient, inbox: list[EmailMessage]) -> None:
+    post_code_request(client, "ada@bücher.example.com")
+
+    assert [message["To"] for message in inbox] == ["ada@xn--bcher-kva.example.com"]
+
+
+def test_temporary_refusal_fails_the_task_without_naming_the_recipient(
+    client: FlaskClient,
+    smtp_server: FakeSmtpServer,
+    held_tasks: HeldTasks,
+    monkeypatch: pytest.MonkeyPatch,
+) -> None:
+    monkeypatch.setattr(smtp_server, "recipient_reply", f"450 {EMAIL} is greylisted")
+    post_code_request(client)
+
+    with pytest.raises(SMTPException) as failure:
+        held_tasks.run_all()
+
+    assert EMAIL not in str(failure.value)
+
+
+def test_permanent_refusal_is_not_retried(
+    client: FlaskClient,
+    smtp_server: FakeSmtpServer,
+    held_tasks: HeldTasks,
+    monkeypatch: pytest.MonkeyPatch,
+) -> None:
+    monkeypatch.setattr(smtp_server, "recipient_reply", "550 No such user")
+    post_code_request(client)
+    held_tasks.run_all()
+    backdate_all_rows(SignInChallenge, "created_at", timedelta(minutes=1))
+
+    run_task("sign_in.enqueue_unsent_codes")
+
+    assert held_tasks.messages == []
 
 
 def test_repeated_task_sends_one_mail(client: FlaskClient, inbox: list[EmailMessage]) -> None:

@@ -62,7 +62,9 @@ def test_known_and_unknown_addresses_get_the_same_reply(client: FlaskClient) -> 
     assert known_reply.keys() == unknown_reply.keys() == {"challengeId"}
 
 
-@pytest.mark.parametrize("email", ["", "ada", "a@b", "a\0@example.com", "a@example.com\nBcc: x"])
+@pytest.mark.parametrize(
+    "email", ["", "ada", "a@b", "ü@example.com", "a\0@example.com", "a@example.com\nBcc: x"]
+)
 def test_malformed_address_is_refused(client: FlaskClient, email: str) -> None:
     assert read_json(post_code_request(client, email), 422)["fields"].keys() == {"email"}
 

@@ -10,7 +10,7 @@ import pytest
 from dev.database import create_database
 from tests.cluster.cluster import Cluster
 from tests.cluster.installation import Installation, build_environment, install_server
-from tests.cluster.processes import Service
+from tests.cluster.processes import run_service
 from tests.cluster.stores import create_postgres, create_redis
 from tests.support.smtp import FakeSmtpServer
 
@@ -28,18 +28,13 @@ def settings(cluster: Cluster) -> Iterator[None]:
 @pytest.fixture(scope="session")
 def cluster(smtp_server: FakeSmtpServer) -> Iterator[Cluster]:
     with ExitStack() as stack:
-
-        def start_service(service: Service) -> None:
-            stack.callback(service.kill)
-            service.start()
-
         # Not pytest's directory, which PostgreSQL's unprivileged user could not enter.
         directory = Path(stack.enter_context(TemporaryDirectory(prefix="legato-cluster-")))
         directory.chmod(0o755)
         postgres, database_url = create_postgres(directory)
         redis, redis_url = create_redis(directory)
-        start_service(postgres)
-        start_service(redis)
+        stack.enter_context(run_service(postgres))
+        stack.enter_context(run_service(redis))
         create_database(database_url)
 
         environment = build_environment(
@@ -50,5 +45,5 @@ def cluster(smtp_server: FakeSmtpServer) -> Iterator[Cluster]:
         instances = (installation.create_instance(), installation.create_instance())
         worker, scheduler = installation.create_worker(), installation.create_scheduler()
         for service in (worker, scheduler, *(instance.service for instance in instances)):
-            start_service(service)
+            stack.enter_context(run_service(service))
         yield Cluster(installation, postgres, redis, instances, worker, scheduler, smtp_server)

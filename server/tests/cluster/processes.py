@@ -4,8 +4,8 @@ import os
 import signal
 import subprocess
 import time
-from collections.abc import Callable, Mapping, Sequence
-from contextlib import suppress
+from collections.abc import Callable, Iterator, Mapping, Sequence
+from contextlib import contextmanager, suppress
 from dataclasses import dataclass
 from pathlib import Path
 
@@ -83,3 +83,12 @@ class Service:
         if self.is_running():
             self.send_signal(self.kill_signal)
             self.wait_for_exit()
+
+
+@contextmanager
+def run_service(service: Service) -> Iterator[None]:
+    try:
+        service.start()
+        yield
+    finally:
+        service.kill()

@@ -17,7 +17,7 @@ from dev.database import create_database, get_libpq_url
 from tests.cluster.cluster import Cluster
 from tests.cluster.installation import SERVER_DIRECTORY, Installation, Instance
 from tests.cluster.phone import CLOSE_PACKET, SLOW_REQUEST_BODY
-from tests.cluster.processes import run_command, wait_until
+from tests.cluster.processes import run_command, run_service, wait_until
 from tests.cluster.stores import find_postgres_program
 
 DEPLOYMENT_PAGE = SERVER_DIRECTORY.parent / "docs" / "deployment.md"
@@ -26,11 +26,8 @@ DEPLOYMENT_PAGE = SERVER_DIRECTORY.parent / "docs" / "deployment.md"
 @contextmanager
 def run_instance(installation: Installation) -> Iterator[Instance]:
     instance = installation.create_instance()
-    try:
-        instance.service.start()
+    with run_service(instance.service):
         yield instance
-    finally:
-        instance.service.kill()
 
 
 def run_documented_commands(heading: str, installation: Installation, directory: Path) -> None:
@@ -40,6 +37,24 @@ def run_documented_commands(heading: str, installation: Installation, directory:
     search_path = f"{find_postgres_program('psql').parent}:{os.environ['PATH']}"
     environment = {**installation.environment, "PATH": search_path}
     run_command("sh", "-ec", commands, directory=directory, environment=environment)
+
+
+def create_separate_installation(original: Installation, directory: Path) -> Installation:
+    """The same wheel and secret, with an empty database and media directory and no Redis."""
+    database_url = get_libpq_url(original.environment["DATABASE_URL"], f"legato_{uuid4().hex}")
+    create_database(database_url)
+    overrides = {
+        "DATABASE_URL": database_url,
+        "MEDIA_DIRECTORY": str(directory / "media"),
+        "REDIS_URL": "",
+    }
+    return Installation(original.bin_directory, directory, original.environment | overrides)
+
+
+def restore_backup(original: Installation, backup_directory: Path) -> Installation:
+    restored = create_separate_installation(original, backup_directory)
+    run_documented_commands("### Restore", restored, backup_directory)
+    return restored
 
 
 @pytest.mark.parametrize("path", ["/privacy", "/admin/"])
@@ -98,6 +113,28 @@ def test_shutdown_closes_open_sockets(cluster: Cluster) -> None:
         assert (packet, instance.service.wait_for_exit()) == (CLOSE_PACKET, 0)
 
 
+def test_one_instance_runs_without_redis_and_prunes_its_queue(
+    cluster: Cluster, tmp_path: Path
+) -> None:
+    installation = create_separate_installation(cluster.installation, tmp_path)
+    installation.migrate_database()
+    worker = installation.create_worker()
+    with run_instance(installation) as instance, run_service(worker):
+        single = replace(cluster, installation=installation, instances=(instance, instance))
+        single.sign_up()
+        sign_in_messages = "SELECT FROM kombu_message WHERE payload LIKE '%sign_in.send_code%'"
+        assert single.count_rows(sign_in_messages) == 1
+
+        run_command(
+            *(installation.bin_directory / "celery", "-A", "legato.worker"),
+            *("call", "pruning.prune_broker_messages"),
+            directory=tmp_path,
+            environment=installation.environment,
+        )
+
+        wait_until(lambda: single.count_rows(sign_in_messages) == 0, "pruning of the queue")
+
+
 def test_restored_backup_serves_the_same_drive_and_track(cluster: Cluster, tmp_path: Path) -> None:
     phone, original = cluster.sign_up(), cluster.installation
     drive = phone.upload_drive(cluster.instances[0])
@@ -122,17 +159,3 @@ def test_cursor_from_after_the_backup_misses_no_new_change(
         drive = phone.upload_drive(instance)
 
         assert phone.call(instance, "GET", f"/v1/sync?cursor={cursor}")["drives"] == [drive]
-
-
-def restore_backup(original: Installation, backup_directory: Path) -> Installation:
-    database_url = get_libpq_url(original.environment["DATABASE_URL"], f"restored_{uuid4().hex}")
-    create_database(database_url)
-    overrides = {
-        "DATABASE_URL": database_url,
-        "MEDIA_DIRECTORY": str(backup_directory / "restored-media"),
-        # Without a worker of its own, this copy must not share the original's task queue.
-        "REDIS_URL": "",
-    }
-    restored = replace(original, environment=original.environment | overrides)
-    run_documented_commands("### Restore", restored, backup_directory)
-    return restored

@@ -15,6 +15,7 @@ class FakeSmtpServer:
 
     def __init__(self, tls_context: SSLContext | None = None) -> None:
         self.messages: list[EmailMessage] = []
+        self.recipient_reply = "250 OK"
         self.port = find_free_port()
         self.controller = Controller(
             self, "127.0.0.1", self.port, ready_timeout=60, tls_context=tls_context
@@ -26,6 +27,12 @@ class FakeSmtpServer:
 
     def __exit__(self, *_: object) -> None:
         self.controller.stop()
+
+    async def handle_RCPT(  # noqa: N802
+        self, _server: object, _session: object, envelope: Envelope, address: str, _options: object
+    ) -> str:
+        envelope.rcpt_tos.append(address)
+        return self.recipient_reply
 
     async def handle_DATA(self, _server: object, _session: object, envelope: Envelope) -> str:  # noqa: N802
         content = envelope.original_content or b""

@@ -1,8 +1,12 @@
 from functools import partial
 from itertools import chain
+from uuid import uuid4
 
 import pytest
+from sqlalchemy import insert, select
 
+from legato.core.extensions import db
+from legato.models.drive import Drive
 from legato.services import sync
 from tests.support.accounts import Account, create_account
 from tests.support.client import read_error
@@ -15,7 +19,7 @@ from tests.support.factories import (
     get_sync_page,
     update_drive,
 )
-from tests.support.payloads import Json
+from tests.support.payloads import Json, build_moment
 
 
 def pull_all_pages(account: Account, cursor: str = "0") -> list[Json]:
@@ -120,3 +124,22 @@ def test_invalid_cursor_is_refused(cursor: str) -> None:
     response = create_account().client.get("/v1/sync", query_string={"cursor": cursor})
 
     assert read_error(response) == (422, "validation_failed")
+
+
+def test_thousand_drives_are_restored_in_at_most_25_requests() -> None:
+    account = create_account()
+    # Pages are bounded by the stored `size_bytes`, which the copies take from this large drive.
+    drive = create_drive(account, polyline=["?" * 40_000], moments=[build_moment()] * 100)
+    stored_drive = db.session.execute(select(Drive.__table__)).mappings().one()
+    small_copy = {**stored_drive, "polyline": [], "moments": []}
+    copies = [
+        small_copy | {"id": uuid4(), "revision": drive["revision"] + offset}
+        for offset in range(1, 1000)
+    ]
+    db.session.execute(insert(Drive), copies)
+    db.session.commit()
+
+    pages = pull_all_pages(account)
+
+    assert len(set(list_drive_ids(pages))) == 1000
+    assert len(pages) <= 25

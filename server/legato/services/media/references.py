@@ -3,7 +3,7 @@
 from functools import partial
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, delete, exists, select
+from sqlalchemy import ColumnElement, and_, bindparam, delete, exists, select
 
 from legato.core.errors import ErrorCode, FieldError
 from legato.core.extensions import db
@@ -21,17 +21,17 @@ IS_UNREFERENCED = and_(
     ~exists().where(Car.photo_id == Media.id),
     ~exists().where(Drive.track_id == Media.id),
 )
+SELECT_OWN_MEDIA_ID = select(Media.id).filter_by(
+    id=bindparam("id"), owner_id=bindparam("owner_id"), kind=bindparam("kind")
+)
 
 
 def resolve_media_url(owner_id: UUID, url: str | None, kind: MediaKind, field: str) -> UUID | None:
     """Return the id of the owner's upload at `url`, which came from the request's `field`."""
     if url is None:
         return None
-    media_id = db.session.scalar(
-        select(Media.id).where(
-            Media.id == parse_media_url(url, kind), Media.owner_id == owner_id, Media.kind == kind
-        )
-    )
+    parameters = {"id": parse_media_url(url, kind), "owner_id": owner_id, "kind": kind}
+    media_id = db.session.connection().scalar(SELECT_OWN_MEDIA_ID, parameters)
     if media_id is None:
         raise FieldError(ErrorCode.MEDIA_MISSING, field, f"The {kind} must be uploaded again.")
     return media_id
