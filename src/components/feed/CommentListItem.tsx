@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { useCommentActions } from '../../hooks/social/useComments';
 import { useFailureHaptic } from '../../hooks/social/useFailureHaptic';
-import { useFormatters } from '../../hooks/useFormatters';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useRelativeTime } from '../../hooks/useRelativeTime';
 import type { ThreadComment } from '../../services/social/commentThread';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
@@ -47,10 +47,10 @@ export const CommentListItem = memo(function CommentListItem({
   onOptionsPress,
 }: CommentListItemProps): ReactNode {
   const { t } = useTranslation();
-  const format = useFormatters();
+  const relativeTime = useRelativeTime(comment.createdAt, 'short');
   const navigation = useNavigation();
   const { retryComment } = useCommentActions();
-  const { author, body, createdAt, delivery } = comment;
+  const { author, body, delivery } = comment;
   useFailureHaptic(comment.id, delivery === 'failed');
   const content = (
     <>
@@ -58,7 +58,7 @@ export const CommentListItem = memo(function CommentListItem({
         <AppText variant="strong" numberOfLines={1} style={styles.nickname}>
           {author.nickname}
         </AppText>
-        <AppText variant="caption">{format.shortRelativeTime(createdAt)}</AppText>
+        <AppText variant="caption">{relativeTime}</AppText>
       </View>
       <AppText selectable={delivery === 'sent'} color={delivery === 'sent' ? 'text' : 'mutedText'}>
         {body}

@@ -40,6 +40,11 @@ export const DriveCard = memo(function DriveCard({ post }: { post: PostCard }): 
           />
         )}
       </PostAuthor>
+      {post.title ? (
+        <AppText variant="subheading" numberOfLines={2} style={styles.title}>
+          {post.title}
+        </AppText>
+      ) : null}
       <DriveCardPhoto post={post} onPress={() => navigation.navigate('Post', { driveId })} />
       {post.isHiddenByModerator && (
         <InlineMessage
@@ -59,6 +64,7 @@ export const DriveCard = memo(function DriveCard({ post }: { post: PostCard }): 
 
 const styles = StyleSheet.create({
   author: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  title: { marginHorizontal: spacing.lg, marginBottom: spacing.md },
   notice: { marginTop: spacing.md, marginHorizontal: spacing.lg },
   actions: { paddingHorizontal: spacing.lg, paddingVertical: 2 },
   terrain: { flex: 1 },

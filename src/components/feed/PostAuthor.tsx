@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import type { PostCard } from '../../api/socialTypes';
-import { useFormatters } from '../../hooks/useFormatters';
+import { useRelativeTime } from '../../hooks/useRelativeTime';
 import { formatCarName } from '../../utils/formatCarName';
 import { UserRow } from '../social/UserRow';
 
@@ -16,9 +16,9 @@ interface PostAuthorProps {
 
 export function PostAuthor({ post, ...rowProps }: PostAuthorProps): ReactNode {
   const { t } = useTranslation();
-  const format = useFormatters();
+  const relativeTime = useRelativeTime(post.startedAt);
   const details = [
-    format.relativeTime(post.startedAt),
+    relativeTime,
     post.car && formatCarName(post.car),
     post.source === 'imported' && t('feed.card.imported'),
   ];

@@ -6,9 +6,9 @@ import { StyleSheet, View } from 'react-native';
 import type { PostCard } from '../../api/socialTypes';
 import { useEngagement } from '../../hooks/social/useEngagement';
 import { useFormatSharedDistance } from '../../hooks/social/useSharedDistance';
-import { useFormatters } from '../../hooks/useFormatters';
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useMediaUrl } from '../../hooks/useMediaUrl';
+import { useRelativeTime } from '../../hooks/useRelativeTime';
 import { radii, spacing } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
@@ -19,7 +19,7 @@ import { PostScore } from './PostScore';
 /** A compact link to the post, above its comments. */
 export function PostSummaryCard({ post }: { post: PostCard }): ReactNode {
   const { t } = useTranslation();
-  const format = useFormatters();
+  const relativeTime = useRelativeTime(post.startedAt);
   const distance = useFormatSharedDistance()(post.distanceKm);
   const resolveMediaUrl = useMediaUrl();
   const navigation = useNavigation();
@@ -41,7 +41,7 @@ export function PostSummaryCard({ post }: { post: PostCard }): ReactNode {
           {post.author.nickname}
         </AppText>
         <AppText variant="caption" numberOfLines={1}>
-          {`${distance.text} · ${format.relativeTime(post.startedAt)}`}
+          {`${distance.text} · ${relativeTime}`}
         </AppText>
         <View style={styles.likes}>
           <Icon

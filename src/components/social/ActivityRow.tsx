@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Activity } from '../../api/socialTypes';
 import { useOpenSafetySheet } from '../../hooks/social/useSafetySheet';
-import { useFormatters } from '../../hooks/useFormatters';
+import { useRelativeTime } from '../../hooks/useRelativeTime';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { PressableScale } from '../common/PressableScale';
@@ -17,10 +17,10 @@ import { UserOptionsButton } from './UserOptionsButton';
 /** The avatar opens the profile. The rest opens what the activity is about. */
 export function ActivityRow({ activity }: { activity: Activity }): ReactNode {
   const { t } = useTranslation();
-  const format = useFormatters();
+  const relativeTime = useRelativeTime(activity.createdAt, 'short');
   const navigation = useNavigation();
   const openSafetySheet = useOpenSafetySheet();
-  const { actor, kind, drive, comment, createdAt } = activity;
+  const { actor, kind, drive, comment } = activity;
   const { nickname } = actor;
   const openProfile = () => navigation.navigate('UserProfile', { userId: actor.id });
 
@@ -43,7 +43,7 @@ export function ActivityRow({ activity }: { activity: Activity }): ReactNode {
             <AppText variant="strong" numberOfLines={1} style={styles.nickname}>
               {nickname}
             </AppText>
-            <AppText variant="caption">{format.shortRelativeTime(createdAt)}</AppText>
+            <AppText variant="caption">{relativeTime}</AppText>
           </View>
           <AppText
             variant="caption"

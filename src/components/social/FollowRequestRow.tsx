@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 
 import type { FollowRequest } from '../../api/socialTypes';
 import { useDecideFollower } from '../../hooks/social/useFollows';
-import { useFormatters } from '../../hooks/useFormatters';
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
+import { useRelativeTime } from '../../hooks/useRelativeTime';
 import { spacing } from '../../theme/tokens';
 import { IconButton } from '../common/IconButton';
 import { PillButton } from '../common/PillButton';
@@ -14,10 +14,10 @@ import { UserRow } from './UserRow';
 
 export function FollowRequestRow({ request }: { request: FollowRequest }): ReactNode {
   const { t } = useTranslation();
-  const format = useFormatters();
+  const relativeTime = useRelativeTime(request.createdAt);
   const isNarrow = useIsNarrowScreen();
   const { mutate: decideFollower, isPending } = useDecideFollower();
-  const { user, createdAt } = request;
+  const { user } = request;
   const acceptProps = {
     accessibilityLabel: t('social.activity.acceptUser', { nickname: user.nickname }),
     isDisabled: isPending,
@@ -25,12 +25,7 @@ export function FollowRequestRow({ request }: { request: FollowRequest }): React
   };
 
   return (
-    <UserRow
-      user={user}
-      subtitle={format.relativeTime(createdAt)}
-      avatarSize={isNarrow ? 36 : 44}
-      style={styles.row}
-    >
+    <UserRow user={user} subtitle={relativeTime} avatarSize={isNarrow ? 36 : 44} style={styles.row}>
       {isNarrow ? (
         <IconButton {...acceptProps} icon="checkmark" variant="accent" size={36} />
       ) : (

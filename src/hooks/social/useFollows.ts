@@ -108,6 +108,8 @@ export function useChangeFollow(): UseMutationResult<FollowStatus, Error, Follow
     },
     onError(error, { user }) {
       setCachedFollowStatus(queryClient, user.id, user.followStatus);
+      // The server may have acted although its response was lost.
+      invalidateAfterFollowChange(queryClient);
       showActionError(error);
     },
   });

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 
 import type { Unsubscribe } from '../../platform/subscription';
 import type { AccountServices } from '../../services/account/createAccountServices';
+import { reportBackgroundError } from '../../services/reportBackgroundError';
 import { useAccountServices } from '../useServices';
 import { persistFeed, persistFollowCounts } from './persistedQueries';
 import { socialKeys } from './socialKeys';
@@ -12,12 +13,15 @@ function refetchSocialQueries(queryClient: QueryClient): void {
 }
 
 function subscribeToSocket(queryClient: QueryClient, { social, drives }: AccountServices) {
+  async function refetchActivityOfOwnDrive(driveId: string): Promise<void> {
+    if ((await drives.getDrive(driveId)) === null) return;
+    await queryClient.invalidateQueries({ queryKey: socialKeys.notifications });
+  }
+
   return social.liveUpdates.subscribe({
     onReconnect: () => refetchSocialQueries(queryClient),
-    async onInteraction(driveId) {
-      const isOwnDrive = (await drives.getDrive(driveId)) !== null;
-      if (isOwnDrive) await queryClient.invalidateQueries({ queryKey: socialKeys.notifications });
-    },
+    onInteraction: (driveId) =>
+      void refetchActivityOfOwnDrive(driveId).catch(reportBackgroundError),
   });
 }
 

@@ -56,6 +56,14 @@ test('drops a loaded comment that was deleted', () => {
   );
 });
 
+test('shows a comment that was removed before the load and then restored', () => {
+  const deletion = { ...createAddition('restored', 4), comment: null };
+
+  const thread = buildThread({ loadedComments: [createComment('restored')], changes: [deletion] });
+
+  expect(thread).toHaveLength(1);
+});
+
 test('ignores comments on other drives', () => {
   expect(buildThread({ changes: [createAddition('other', 6, 'otherDrive')] })).toEqual([]);
 });

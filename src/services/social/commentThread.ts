@@ -48,9 +48,10 @@ export function buildCommentThread(sources: ThreadSources): ThreadComment[] {
   [...loadedComments].reverse().forEach(addSentComment);
 
   for (const { comment, ...change } of changes) {
-    if (change.driveId !== driveId) continue;
-    if (comment === null) commentsById.set(change.commentId, null);
-    else if (change.sequence > loadSequence) addSentComment(comment);
+    // The pages already reflect an earlier change, and a moderator may have reversed it since.
+    if (change.driveId !== driveId || change.sequence < loadSequence) continue;
+    if (comment) addSentComment(comment);
+    else commentsById.set(change.commentId, null);
   }
 
   for (const entry of queuedEntries) {
