@@ -2,7 +2,7 @@ import pytest
 
 from legato.core.settings import Settings
 from tests.support.accounts import create_account
-from tests.support.factories import create_drive
+from tests.support.factories import create_car, create_drive
 from tests.support.populated_account import PopulatedAccount, create_populated_account
 
 
@@ -17,7 +17,10 @@ def caller(settings: Settings) -> PopulatedAccount:
     for name in Settings.model_fields:
         if name.startswith("rate_limit_"):
             setattr(settings, name, "100000 per minute")
-    return create_account_with_friend()
+    caller = create_account_with_friend()
+    # A second reference keeps the photo from being deleted when a request sets photoUrl to null.
+    create_car(caller.account, photoUrl=caller.car["photoUrl"])
+    return caller
 
 
 @pytest.fixture
