@@ -1,4 +1,4 @@
-import { createGpxText } from '../../src/services/import/testing/createGpxText';
+import { createGpxText } from '../../dev/testing/createGpxText';
 import { signIn, signUp, synchronize } from '../support/accounts';
 import { captureScreen } from '../support/capture';
 import { getVisibleText, pressButton } from '../support/controls';

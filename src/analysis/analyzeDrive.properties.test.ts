@@ -7,7 +7,12 @@ import { analyzeDrive } from './analyzeDrive';
 import { toMotionColumns, type Recording } from './samples';
 import { computeScore, sumPointsLost } from './score';
 import { expectBetween } from './testing/expectBetween';
-import { editFixes, editMotion, listPenalties, rotateAcceleration } from './testing/recordings';
+import {
+  editFixes,
+  editMotion,
+  listPenalties,
+  rotateAcceleration,
+} from '../../dev/testing/analysisFixtures';
 import { deserializeTrack, serializeTrack } from './track/trackBytes';
 
 const PARAMETERS = { seed: 20260607, numRuns: 15 };

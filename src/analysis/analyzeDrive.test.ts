@@ -16,7 +16,7 @@ import {
   listSamples,
   removeFixes,
   removeMotion,
-} from './testing/recordings';
+} from '../../dev/testing/analysisFixtures';
 
 const THROTTLE_STAB: Manoeuvre = { startS: 30, durationS: 2.5, rampS: 0.15, forwardG: 0.38 };
 const SWERVE: Manoeuvre[] = [

@@ -11,7 +11,7 @@ import { buildSegments } from './track/buildSegments';
 import type { DriveAnalysis, PenaltyCategory, Track, UnscoredReason, YieldControl } from './types';
 
 /** Stored with each drive. Increment it when the same samples would give a different result. */
-export const ANALYSIS_VERSION = 1;
+const ANALYSIS_VERSION = 1;
 /** With less, most of the drive would count as smooth only because it was not measured. */
 const MIN_SPEED_COVERAGE = 0.5;
 /** The share of the total time that has elapsed after each stage. */

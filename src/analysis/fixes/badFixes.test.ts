@@ -11,7 +11,7 @@ import {
   listPenalties,
   offsetCoordinate,
   removeFixes,
-} from '../testing/recordings';
+} from '../../../dev/testing/analysisFixtures';
 
 describe('a first fix that is 5 km away', () => {
   it.each([

@@ -3,7 +3,7 @@ import { forEachChunk } from '../scheduling';
 import type { YieldControl } from '../types';
 import { dropPositionJumps } from './dropPositionJumps';
 
-export const MAX_ACCURACY_M = 30;
+const MAX_ACCURACY_M = 30;
 /** The filters that follow count fixes, so faster receivers are thinned to about 1 Hz. */
 const MIN_INTERVAL_MS = 700;
 

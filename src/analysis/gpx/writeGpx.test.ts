@@ -4,7 +4,7 @@ import { analyzeDrive } from '../analyzeDrive';
 import type { Recording } from '../samples';
 import { expectBetween } from '../testing/expectBetween';
 import { parseGpxIndependently } from '../testing/parseGpxIndependently';
-import { editFixes, followWaypoints, removeFixes } from '../testing/recordings';
+import { editFixes, followWaypoints, removeFixes } from '../../../dev/testing/analysisFixtures';
 import { readGpx } from './readGpx';
 import { writeGpx, type GpxLabels } from './writeGpx';
 

@@ -3,7 +3,11 @@ import { analyzeDrive } from '../analyzeDrive';
 import { computeDistanceM } from '../geo';
 import type { Recording } from '../samples';
 import { expectBetween } from '../testing/expectBetween';
-import { followWaypoints, offsetCoordinate, removeFixes } from '../testing/recordings';
+import {
+  followWaypoints,
+  offsetCoordinate,
+  removeFixes,
+} from '../../../dev/testing/analysisFixtures';
 import { buildRoad, findRoadRangeProblem } from './buildRoad';
 import { findTwistiestRange } from './findTwistiestRange';
 

@@ -12,7 +12,7 @@ import {
   removeFixes,
   removeMotion,
   type Offset,
-} from '../testing/recordings';
+} from '../../../dev/testing/analysisFixtures';
 import { buildRoad } from './buildRoad';
 import { isRoadCandidate } from './candidates';
 import { matchRoads } from './matchRoad';

@@ -13,7 +13,7 @@ import {
   followWaypoints,
   offsetCoordinate,
   type Offset,
-} from '../testing/recordings';
+} from '../../../dev/testing/analysisFixtures';
 import { getHiddenZone } from './hideRouteEnds';
 
 const summarise = async (recording: Recording) => (await analyzeDrive(recording)).summary;

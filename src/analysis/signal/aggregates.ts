@@ -13,11 +13,10 @@ export function computeMean(values: Float64Array, start = 0, end = values.length
 
 /** The median of the values that are not NaN, the lower of two; NaN when there are none. */
 export function computeMedian(values: Float64Array): number {
-  // A typed array sorts numerically, with NaN last.
-  const sorted = values.slice().sort();
-  let count = sorted.length;
-  while (count > 0 && Number.isNaN(sorted[count - 1])) count--;
-  return count > 0 ? sorted[(count - 1) >> 1] : NaN;
+  const known = values.includes(NaN)
+    ? values.filter((value) => !Number.isNaN(value))
+    : values.slice();
+  return known.length > 0 ? known.sort()[(known.length - 1) >> 1] : NaN;
 }
 
 /** The median of `size` values around `index`. At an end of `values` the window shifts inwards. */

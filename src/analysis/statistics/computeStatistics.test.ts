@@ -8,7 +8,7 @@ import {
 import { analyzeDrive } from '../analyzeDrive';
 import type { Recording } from '../samples';
 import { expectBetween } from '../testing/expectBetween';
-import { editFixes } from '../testing/recordings';
+import { editFixes } from '../../../dev/testing/analysisFixtures';
 import { GRAVITY_MS2, KMH_PER_MS, RADIANS_PER_DEGREE } from '../units';
 
 const summarise = async (recording: Recording) => (await analyzeDrive(recording)).summary;

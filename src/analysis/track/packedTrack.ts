@@ -1,7 +1,7 @@
 import { forEachChunk } from '../scheduling';
 import type { AccelerationSegment, Track, TrackFixes, YieldControl } from '../types';
 
-export const TRACK_FORMAT_VERSION = 1;
+const TRACK_FORMAT_VERSION = 1;
 
 /** Each fix column's integer units per unit of the column. */
 const FIX_SCALES: Record<keyof TrackFixes, number> = {

@@ -5,7 +5,7 @@ import JSZip from 'jszip';
 
 import { simulateHardStop } from '../../../dev/simulator/scenarios';
 import { analyzeDrive } from '../analyzeDrive';
-import { editFixes, removeFixes, removeMotion } from '../testing/recordings';
+import { editFixes, removeFixes, removeMotion } from '../../../dev/testing/analysisFixtures';
 import type { Track } from '../types';
 import { deserializeTrack, serializeTrack } from './trackBytes';
 import { decodeTrackFile, encodeTrackFile } from './trackFile';

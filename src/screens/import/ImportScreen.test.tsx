@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { createGpxFile, createGpxText } from '../../services/import/testing/createGpxText';
+import { createGpxFile, createGpxText } from '../../../dev/testing/createGpxText';
 import { startPhone } from '../../services/testing/testPhone';
 import { pressControl, renderApp } from '../../testing/renderApp';
 

@@ -1,7 +1,7 @@
 import type { PickedDocument } from '../../platform/files';
 import { startPhone, startSecondPhone, type TestPhone } from '../testing/testPhone';
 import { importGpxFile } from './importGpxFile';
-import { createGpxFile, createGpxText } from './testing/createGpxText';
+import { createGpxFile, createGpxText } from '../../../dev/testing/createGpxText';
 
 function createDocument(text: string): PickedDocument {
   const { name, bytes } = createGpxFile('drive.gpx', text);

@@ -1,6 +1,6 @@
-import { simulateDrive, type DriveOptions } from '../../../../dev/simulator/simulateDrive';
-import { analyzeDrive } from '../../../analysis/analyzeDrive';
-import { writeGpx } from '../../../analysis/gpx/writeGpx';
+import { simulateDrive, type DriveOptions } from '../simulator/simulateDrive';
+import { analyzeDrive } from '../../src/analysis/analyzeDrive';
+import { writeGpx } from '../../src/analysis/gpx/writeGpx';
 
 /** A GPX file with speeds, of a simulated drive that is long enough to score. */
 export async function createGpxText(

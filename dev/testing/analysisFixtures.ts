@@ -1,6 +1,6 @@
-import { createRotation, type Orientation } from '../../../dev/simulator/orientation';
-import { DEFAULT_ORIGIN, DEFAULT_STARTED_AT } from '../../../dev/simulator/sensors';
-import { METRES_PER_DEGREE, wrapDegrees } from '../geo';
+import { createRotation, type Orientation } from '../simulator/orientation';
+import { DEFAULT_ORIGIN, DEFAULT_STARTED_AT } from '../simulator/sensors';
+import { METRES_PER_DEGREE, wrapDegrees } from '../../src/analysis/geo';
 import {
   createMotionColumns,
   getMotionSample,
@@ -9,9 +9,9 @@ import {
   type LocationFix,
   type MotionSample,
   type Recording,
-} from '../samples';
-import type { DriveAnalysis, Moment } from '../types';
-import { RADIANS_PER_DEGREE } from '../units';
+} from '../../src/analysis/samples';
+import type { DriveAnalysis, Moment } from '../../src/analysis/types';
+import { RADIANS_PER_DEGREE } from '../../src/analysis/units';
 
 /** [eastM, northM] from the simulator's default origin. */
 export type Offset = [number, number];
