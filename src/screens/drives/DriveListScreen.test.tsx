@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native';
 
-import { DRIVE_PAGE_SIZE } from '../../hooks/useDrives';
 import { addDrive, PRO_SUBSCRIPTION } from '../../services/testing/factories';
 import { editOffline, startPhone, type TestPhone } from '../../services/testing/testPhone';
 import { pressControl, renderApp } from '../../testing/renderApp';
@@ -107,7 +106,7 @@ describe('a locked drive', () => {
 
 test('a history longer than one page loads the rest at the end of the list', async () => {
   const phone = await startPhone(PRO_SUBSCRIPTION);
-  await addHistory(phone, DRIVE_PAGE_SIZE + 1);
+  await addHistory(phone, 35);
 
   renderApp(phone, 'DriveList');
 

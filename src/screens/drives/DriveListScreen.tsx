@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
@@ -24,9 +24,13 @@ export function DriveListScreen({ navigation }: ScreenProps<'DriveList'>): React
   const { isRestored, isSyncing } = useSyncStatus();
   const synchronize = useSynchronize();
 
-  function loadNextPage() {
-    if (hasNextPage) void fetchNextPage({ cancelRefetch: false });
-  }
+  // The list reports its end once, but any database change cancels a page that is loading. The
+  // request therefore stands until the list has grown.
+  const [countAtEnd, setCountAtEnd] = useState<number>();
+  const needsNextPage = hasNextPage && countAtEnd === drives?.length && !isFetching && !isError;
+  useEffect(() => {
+    if (needsNextPage) void fetchNextPage();
+  }, [needsNextPage, fetchNextPage]);
 
   function renderStatus() {
     if (isError && !isFetching) return <ErrorView onRetry={() => void refetch()} />;
@@ -67,7 +71,7 @@ export function DriveListScreen({ navigation }: ScreenProps<'DriveList'>): React
     <Screen header={header} isScrollable={false}>
       <RestoreBanner />
       {drives?.length ? (
-        <DriveHistory drives={drives} onEndReached={loadNextPage} />
+        <DriveHistory drives={drives} onEndReached={() => setCountAtEnd(drives.length)} />
       ) : (
         <ScrollView contentContainerStyle={styles.status}>{renderStatus()}</ScrollView>
       )}
