@@ -2,7 +2,7 @@ import type { ErrorCode } from '../../src/api/types';
 import type { OperationId } from './handlerTypes';
 
 /** `dropRequest` closes the connection before the handler runs, `loseResponse` after it. */
-export type Failure =
+type Failure =
   | { status: number; code: ErrorCode; fields?: Record<string, string> }
   | 'dropRequest'
   | 'loseResponse';

@@ -1,7 +1,7 @@
 import type { ErrorCode } from './types';
 
 /** The server's codes, and the failures in which the server gave no answer of its own. */
-export type ApiErrorCode =
+type ApiErrorCode =
   | ErrorCode
   | 'network_error'
   | 'timeout'

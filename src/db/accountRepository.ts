@@ -10,7 +10,7 @@ interface StoredAccount {
   state: AccountState;
 }
 
-export interface AccountRepository {
+interface AccountRepository {
   listAccounts(): Promise<StoredAccount[]>;
   /** Makes `me` the only signed-in account, and keeps any data that it already has. */
   storeSignedInAccount(me: Me): Promise<void>;

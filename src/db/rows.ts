@@ -24,7 +24,7 @@ export const CAR_COLUMNS = [
   'revision',
 ] as const;
 
-export const DRIVE_COLUMNS = [
+const DRIVE_COLUMNS = [
   'id',
   'carId',
   'title',

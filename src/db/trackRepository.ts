@@ -3,7 +3,7 @@ import { hasEntity, writeEntityColumns } from './entities';
 import type { EntityKey } from './pendingMutations';
 import { insertRows, selectFirstRow } from './statements';
 
-export interface TrackRepository {
+interface TrackRepository {
   /** Null when the drive came from another phone and its track has not been downloaded. */
   getTrackBytes(driveId: string): Promise<Uint8Array | null>;
   /** Does nothing when the drive was deleted during the download. */

@@ -6,7 +6,7 @@ export const AVATAR_MAX_EDGE_PX = 768;
 
 const INDEX_PREFIX = 'photoFiles/';
 
-export interface PhotoFiles {
+interface PhotoFiles {
   /** Opens the library. Resolves to the path of a JPEG in the cache, or null when cancelled. */
   pickDraft(maxEdgePx: number): Promise<string | null>;
   /** Copies a draft to permanent storage and resolves to its new path. */

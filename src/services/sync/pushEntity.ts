@@ -6,7 +6,7 @@ import {
   type PendingMutation,
 } from '../../db/pendingMutations';
 import type { ColumnValues } from '../../db/statements';
-import type { SyncRepository } from '../../db/syncRepository';
+import type { SyncRepository, WriteResult } from '../../db/syncRepository';
 import { pickFields } from '../../utils/pickFields';
 import type { EntitySender, FieldName } from './entitySender';
 
@@ -15,103 +15,126 @@ export interface PushContext {
   repository: SyncRepository;
 }
 
+interface EntityPush<Entity> extends PushContext {
+  sender: EntitySender<Entity>;
+  key: EntityKey;
+}
+
+/** An entity and its mutations, read in one transaction. */
+interface Snapshot<Entity> {
+  entity: Entity;
+  mutations: PendingMutation[];
+  waitingFields: FieldName<Entity>[];
+}
+
+function readSnapshot<Entity>({ database, sender, key }: EntityPush<Entity>) {
+  return database.runTransaction(async (reader): Promise<Snapshot<Entity> | null> => {
+    const entity = await sender.selectEntity(reader, key.entityId);
+    if (!entity) return null;
+    const mutations = await listEntityMutations(reader, key.entityId);
+    const waitingFields = (await sender.findWaitingFields?.(reader, entity)) ?? [];
+    return { entity, mutations, waitingFields };
+  });
+}
+
+async function sendDeletion<Entity>(push: EntityPush<Entity>): Promise<void> {
+  const { database, repository, sender, key } = push;
+  const deletions = (await listEntityMutations(database, key.entityId)).filter(
+    ({ operation, errorCode }) => operation === 'delete' && errorCode === null,
+  );
+  if (deletions.length === 0) return;
+  try {
+    await sender.sendDelete(key.entityId);
+  } catch (error) {
+    if (!isRefusal(error)) throw error;
+    if (!hasErrorCode(error, 'gone', 'not_found')) return repository.refuse(deletions, error.code);
+  }
+  await repository.acknowledge(deletions);
+}
+
+/** Stores the outcome of a create or update, and resolves to its refusal, if any. */
+async function settleWrite<Entity>(
+  { repository, key }: EntityPush<Entity>,
+  sent: PendingMutation[],
+  request: Promise<WriteResult | 'readAgain'>,
+): Promise<ApiError | null> {
+  try {
+    const result = await request;
+    if (result !== 'readAgain') await repository.acknowledgeWrite(key, sent, result);
+  } catch (error) {
+    if (!isRefusal(error)) throw error;
+    if (error.code !== 'gone') return error;
+    await repository.removeEntity(key);
+  }
+  return null;
+}
+
+/** Leaves out fields that are waiting or were refused; they stay pending as updates. */
+async function sendCreation<Entity>(
+  push: EntityPush<Entity>,
+  { entity, mutations, waitingFields }: Snapshot<Entity>,
+  creation: PendingMutation,
+): Promise<void> {
+  const { repository, sender, key } = push;
+  const deferFields = (names: FieldName<Entity>[], errorCode: string | null) =>
+    repository.deferFields(key, pickFields(entity, names) as ColumnValues, errorCode);
+  const isRefused = (name: string) =>
+    mutations.some(({ subject, errorCode }) => subject === name && errorCode !== null);
+
+  if (waitingFields.length > 0) await deferFields(waitingFields, null);
+  const omittedFields = [...waitingFields, ...sender.optionalFields.filter(isRefused)];
+  const body = { ...entity, ...Object.fromEntries(omittedFields.map((name) => [name, null])) };
+  const refusal = await settleWrite(push, [creation], sender.sendCreate(body));
+  if (!refusal) return;
+
+  const namedFields = sender.optionalFields.filter(
+    (name) => name in refusal.fields && body[name] !== null,
+  );
+  if (namedFields.length > 0) await deferFields(namedFields, refusal.code);
+  else await repository.refuse([creation], refusal.code);
+  await sender.handleRefusal?.(entity, refusal);
+}
+
+async function sendUpdates<Entity>(
+  push: EntityPush<Entity>,
+  entity: Entity,
+  updates: PendingMutation[],
+): Promise<void> {
+  const { repository, sender } = push;
+  const refusal = await settleWrite(push, updates, sender.sendUpdate(entity, updates));
+  if (!refusal) return;
+
+  const namedUpdates = updates.filter(({ subject }) => subject in refusal.fields);
+  await repository.refuse(namedUpdates.length > 0 ? namedUpdates : updates, refusal.code);
+  await sender.handleRefusal?.(entity, refusal);
+}
+
+function listSendableUpdates<Entity>({ mutations, waitingFields }: Snapshot<Entity>) {
+  return mutations.filter(
+    ({ operation, subject, errorCode }) =>
+      operation === 'update' &&
+      errorCode === null &&
+      !waitingFields.some((name) => name === subject),
+  );
+}
+
 /**
  * Sends one entity's mutations: its deletion, or its creation and then its edited fields. A
  * refusal is stored on the mutation that caused it; a transient failure rejects.
  */
 export async function pushEntity<Entity>(
-  { database, repository }: PushContext,
+  context: PushContext,
   sender: EntitySender<Entity>,
   key: EntityKey,
 ): Promise<void> {
-  const pickColumns = (entity: Entity, names: readonly FieldName<Entity>[]): ColumnValues =>
-    pickFields(entity, names) as ColumnValues;
-
-  async function sendDeletion(deletion: PendingMutation): Promise<void> {
-    try {
-      await sender.sendDelete(key.entityId);
-    } catch (error) {
-      if (!isRefusal(error)) throw error;
-      if (!hasErrorCode(error, 'gone', 'not_found')) {
-        return repository.refuse([deletion], error.code);
-      }
-    }
-    await repository.acknowledge([deletion]);
-  }
-
-  /** Resolves to the refusal, if any. An entity that another phone deleted is removed. */
-  async function sendWrite(
-    sent: PendingMutation[],
-    sendRequest: () => ReturnType<EntitySender<Entity>['sendCreate']>,
-  ): Promise<ApiError | null> {
-    try {
-      const result = await sendRequest();
-      if (result !== 'readAgain') await repository.acknowledgeWrite(key, sent, result);
-    } catch (error) {
-      if (!isRefusal(error)) throw error;
-      if (error.code !== 'gone') return error;
-      await repository.removeEntity(key);
-    }
-    return null;
-  }
-
-  async function sendCreation(
-    entity: Entity,
-    creation: PendingMutation,
-    omittedFields: FieldName<Entity>[],
-  ): Promise<ApiError | null> {
-    const nulls = Object.fromEntries(omittedFields.map((name) => [name, null]));
-    const refusal = await sendWrite([creation], () => sender.sendCreate({ ...entity, ...nulls }));
-    if (!refusal) return null;
-    const refusedFields = sender.optionalFields.filter(
-      (name) => name in refusal.fields && entity[name] !== null && !omittedFields.includes(name),
-    );
-    if (refusedFields.length === 0) await repository.refuse([creation], refusal.code);
-    else await repository.deferFields(key, pickColumns(entity, refusedFields), refusal.code);
-    return refusal;
-  }
-
-  async function sendUpdates(entity: Entity, updates: PendingMutation[]): Promise<ApiError | null> {
-    const refusal = await sendWrite(updates, () => sender.sendUpdate(entity, updates));
-    if (!refusal) return null;
-    const namedUpdates = updates.filter(({ subject }) => subject in refusal.fields);
-    await repository.refuse(namedUpdates.length > 0 ? namedUpdates : updates, refusal.code);
-    return refusal;
-  }
-
+  const push = { ...context, sender, key };
   // Each iteration prepares, acknowledges or refuses a mutation, so the loop ends.
-  for (;;) {
-    const { entity, mutations, waitingFields } = await database.runTransaction(async (reader) => {
-      const stored = await sender.selectEntity(reader, key.entityId);
-      return {
-        entity: stored,
-        mutations: await listEntityMutations(reader, key.entityId),
-        waitingFields: (stored && (await sender.findWaitingFields?.(reader, stored))) ?? [],
-      };
-    });
-    const sendable = mutations.filter(({ errorCode }) => errorCode === null);
-    if (!entity) {
-      const deletion = sendable.find(({ operation }) => operation === 'delete');
-      return deletion && sendDeletion(deletion);
-    }
-
-    const creation = mutations.find(({ operation }) => operation === 'create');
-    let refusal: ApiError | null;
-    if (creation) {
-      if (creation.errorCode !== null) return;
-      const refusedFields = sender.optionalFields.filter((name) =>
-        mutations.some(({ subject, errorCode }) => subject === name && errorCode !== null),
-      );
-      await repository.deferFields(key, pickColumns(entity, waitingFields), null);
-      refusal = await sendCreation(entity, creation, [...waitingFields, ...refusedFields]);
-    } else {
-      const updates = sendable.filter(
-        ({ operation, subject }) =>
-          operation === 'update' && !waitingFields.some((name) => name === subject),
-      );
-      if (updates.length === 0) return;
-      refusal = await sendUpdates(entity, updates);
-    }
-    if (refusal) await sender.handleRefusal?.(entity, refusal);
+  for (let snapshot = await readSnapshot(push); snapshot; snapshot = await readSnapshot(push)) {
+    const creation = snapshot.mutations.find(({ operation }) => operation === 'create');
+    const updates = listSendableUpdates(snapshot);
+    if (creation?.errorCode === null) await sendCreation(push, snapshot, creation);
+    else if (!creation && updates.length > 0) await sendUpdates(push, snapshot.entity, updates);
+    else return;
   }
+  await sendDeletion(push);
 }

@@ -15,7 +15,7 @@ export const PRO_SUBSCRIPTION = {
   proProductId: 'legato.pro.annual',
 } satisfies Partial<Me>;
 
-export const CAR_FIELDS: CarFields = {
+const CAR_FIELDS: CarFields = {
   make: 'Mazda',
   model: 'MX-5',
   year: 2019,
