@@ -6,7 +6,7 @@ import { createQuantityFormatters, type QuantityFormatters } from '../utils/quan
 import { useDevice } from './useDevice';
 import { useSettings } from './useSettings';
 
-export type Formatters = QuantityFormatters & DateFormatters;
+type Formatters = QuantityFormatters & DateFormatters;
 
 /** Formats values in the user's units, with the app's language and the device region's conventions. */
 export function useFormatters(): Formatters {

@@ -1,6 +1,6 @@
 import type { Point } from './routeProjection';
 
-export type PinSide = 'above' | 'below';
+type PinSide = 'above' | 'below';
 
 const PILL_WIDTH = 92;
 const PILL_HEIGHT = 34;

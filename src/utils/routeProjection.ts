@@ -5,7 +5,7 @@ export interface Point {
   y: number;
 }
 
-export interface ProjectionFrame {
+interface ProjectionFrame {
   width: number;
   height: number;
   padding: number;

@@ -2,7 +2,7 @@ import type { Moment } from '../../models/drive';
 import type { ColorName } from '../../theme/colors';
 import type { IconName } from '../../theme/icons';
 
-export type MomentType = 'braking' | 'throttle' | 'cornering' | 'topSpeed' | 'peakCorner';
+type MomentType = 'braking' | 'throttle' | 'cornering' | 'topSpeed' | 'peakCorner';
 
 export const momentAppearances: Record<MomentType, { icon: IconName; color: ColorName }> = {
   braking: { icon: 'disc', color: 'red' },

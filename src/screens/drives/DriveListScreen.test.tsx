@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { DRIVE_PAGE_SIZE } from '../../services/drives/driveService';
 import { addDrive, PRO_SUBSCRIPTION } from '../../services/testing/factories';
 import { editOffline, startPhone, type TestPhone } from '../../services/testing/testPhone';
 import { pressControl, renderApp } from '../../testing/renderApp';
@@ -106,7 +107,7 @@ describe('a locked drive', () => {
 
 test('a history longer than one page loads the rest at the end of the list', async () => {
   const phone = await startPhone(PRO_SUBSCRIPTION);
-  await addHistory(phone, 35);
+  await addHistory(phone, DRIVE_PAGE_SIZE + 1);
 
   renderApp(phone, 'DriveList');
 

@@ -3,7 +3,7 @@ import type { PenaltyCategory } from '../../analysis/types';
 import type { Week } from './weeks';
 
 /** These weeks are compared with the ones before them. */
-export const RECENT_WEEK_COUNT = 4;
+const RECENT_WEEK_COUNT = 4;
 /** A period with less measured driving gives a rate that one event dominates. */
 const MIN_COMPARED_TIME_S = 15 * 60;
 /** A smaller difference in points per hour, or as a share of the earlier rate, is noise. */
