@@ -1,5 +1,6 @@
 """Production serves requests on gevent; tests and Celery workers use threads and processes."""
 
+import traceback
 from collections.abc import Callable
 from typing import TypeVar
 
@@ -25,6 +26,8 @@ def run_blocking(function: Callable[[], R]) -> R:
         try:
             return function()
         except Exception as error:
+            # Otherwise the frames keep their buffers until the next garbage collection.
+            traceback.clear_frames(error.__traceback__)
             return error
 
     outcome = get_hub().threadpool.apply(capture_outcome)

@@ -1,5 +1,6 @@
 """Binds Flask-SocketIO to the application."""
 
+import logging
 from collections.abc import Callable
 from typing import Any
 
@@ -15,6 +16,10 @@ from legato.core.settings import Settings
 MAX_MESSAGE_BYTES = 16 * 1024
 POLL_INTERVAL_S = 1
 
+# At INFO, the libraries log every packet, tokens included.
+logger = logging.getLogger("legato.socket")
+logger.setLevel(logging.WARNING)
+
 
 def configure_socket_server(app: Flask, settings: Settings, allowed_origins: str | None) -> None:
     options: dict[str, Any] = {
@@ -23,6 +28,8 @@ def configure_socket_server(app: Flask, settings: Settings, allowed_origins: str
         "transports": ["websocket"],
         "cors_allowed_origins": allowed_origins,
         "max_http_buffer_size": MAX_MESSAGE_BYTES,
+        "logger": logger,
+        "engineio_logger": logger,
         "client_manager": (
             RedisManager(settings.redis_url, redis_options=REDIS_OPTIONS)
             if settings.redis_url

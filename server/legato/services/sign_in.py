@@ -49,6 +49,7 @@ def create_challenge(email: str) -> Challenge:
     expires_at = get_utc_now() + timedelta(minutes=CODE_LIFETIME_MINUTES)
     challenge = SignInChallenge(id=uuid4(), email=email, expires_at=expires_at)
     db.session.add(challenge)
+    db.session.flush()
     enqueue_after_commit(SEND_CODE_TASK, str(challenge.id))
     return Challenge(challenge_id=challenge.id)
 

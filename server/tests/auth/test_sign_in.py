@@ -2,11 +2,13 @@ from dataclasses import replace
 from datetime import timedelta
 from email.message import EmailMessage
 from functools import partial
+from unittest.mock import Mock
 
 import pytest
 from flask import Flask
 from flask.testing import FlaskClient
 from sqlalchemy import select
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
 from legato.core.extensions import db
 from legato.core.settings import Settings
@@ -151,6 +153,28 @@ def test_codes_are_rate_limited_per_address(client: FlaskClient, settings: Setti
 
     assert read_error(post_code_request(client, EMAIL.upper())) == (429, "rate_limited")
     assert post_code_request(client, "grace@example.com").status_code == 200
+
+
+def test_rate_limited_request_sends_no_mail(
+    client: FlaskClient, settings: Settings, inbox: Inbox
+) -> None:
+    settings.rate_limit_code_per_address = "1 per hour"
+
+    post_code_request(client)
+    post_code_request(client)
+
+    assert len(inbox) == count_rows(SignInChallenge) == 1
+
+
+def test_database_outage_does_not_use_up_the_address_limit(
+    client: FlaskClient, settings: Settings, monkeypatch: pytest.MonkeyPatch
+) -> None:
+    settings.rate_limit_code_per_address = "1 per hour"
+    with monkeypatch.context() as patch:
+        patch.setattr(db.session, "flush", Mock(side_effect=PoolTimeoutError))
+        assert post_code_request(client).status_code == 503
+
+    assert post_code_request(client).status_code == 200
 
 
 def test_codes_are_rate_limited_per_client(client: FlaskClient, settings: Settings) -> None:

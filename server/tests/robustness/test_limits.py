@@ -4,6 +4,7 @@ import json
 import os
 import sys
 from collections.abc import Callable, Iterator
+from functools import partial
 from io import BytesIO
 from pathlib import Path
 from typing import Any
@@ -21,6 +22,7 @@ from legato.models.drive import Drive
 from legato.services.track_check import CHECK_TRACK_TASK
 from tests.cluster.processes import Service, run_command
 from tests.support.accounts import create_account
+from tests.support.concurrency import run_concurrently
 from tests.support.factories import create_drive, upload_track
 from tests.support.network import find_free_port
 from tests.support.payloads import build_drive_body, build_image_file, build_zip_file
@@ -113,6 +115,12 @@ def build_archive_of_many_entries() -> bytes:
     return archive[:start] + directory + end_record
 
 
+def build_webp(size: tuple[int, int]) -> bytes:
+    file = BytesIO()
+    Image.new("RGBA", size, "orange").save(file, "WEBP", method=0)
+    return file.getvalue()
+
+
 def build_png(mode: str, size: tuple[int, int]) -> bytes:
     file = BytesIO()
     Image.new(mode, size).save(file, "PNG")
@@ -193,6 +201,25 @@ def test_image_at_the_pixel_limit_is_accepted(
     http: requests.Session, api_url: str, mode: str
 ) -> None:
     assert post_file(http, api_url, "image", build_png(mode, (10_000, 5000))).status_code == 201
+
+
+def test_webp_past_its_lower_pixel_limit_is_refused(http: requests.Session, api_url: str) -> None:
+    response = post_file(http, api_url, "image", build_webp((5000, 5001)))
+
+    assert response.status_code == 413
+    assert "25 for WebP" in response.json()["message"]
+
+
+def test_concurrent_images_at_the_pixel_limit_fit_in_memory(
+    http: requests.Session, api_url: str
+) -> None:
+    contents = [build_webp((5000, 5000)), build_png("RGBA", (10_000, 5000))] * 2
+
+    responses = run_concurrently(
+        *(partial(post_file, http, api_url, "image", content) for content in contents)
+    )
+
+    assert [response.status_code for response in responses] == [201] * 4
 
 
 def test_request_past_a_rate_limit_is_refused_with_the_limit_named(

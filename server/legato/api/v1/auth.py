@@ -25,11 +25,17 @@ def get_address_key() -> str:
     return sha256(email.encode()).hexdigest()
 
 
-@router.post("/auth/code", access=Access.PUBLIC, rate_limit=RateLimit.CODE_PER_CLIENT)
 @limit_rate(RateLimit.CODE_PER_ADDRESS, get_address_key)
+def check_address_rate_limit() -> None:
+    """Called after the database has answered, so that an outage does not use up the limit."""
+
+
+@router.post("/auth/code", access=Access.PUBLIC, rate_limit=RateLimit.CODE_PER_CLIENT)
 def request_code(body: CodeRequest) -> Challenge:
     """Email a sign-in code."""
-    return sign_in_service.create_challenge(body.email)
+    challenge = sign_in_service.create_challenge(body.email)
+    check_address_rate_limit()
+    return challenge
 
 
 @router.post("/auth/sign-in", access=Access.PUBLIC, rate_limit=RateLimit.SIGN_IN)

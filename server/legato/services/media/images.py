@@ -12,6 +12,8 @@ from legato.core.errors import ErrorCode, FieldError
 
 ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
 MAX_MEGAPIXELS = 50
+# Pillow's WebP decoder holds three full-size copies and cannot decode at a lower resolution.
+MAX_WEBP_MEGAPIXELS = 25
 # JPEG's own limit. Pillow allocates per row, so a thinner image costs far more than its pixels.
 MAX_SOURCE_SIDE_PX = 65_535
 IMAGE_SIDE_PX = 2048
@@ -31,7 +33,7 @@ class TooManyPixelsError(FieldError):
     def __init__(self) -> None:
         message = (
             f"The image exceeds the limit of {MAX_MEGAPIXELS} megapixels "
-            f"or {MAX_SOURCE_SIDE_PX} pixels on a side."
+            f"({MAX_WEBP_MEGAPIXELS} for WebP) or {MAX_SOURCE_SIDE_PX} pixels on a side."
         )
         super().__init__(ErrorCode.PAYLOAD_TOO_LARGE, "file", message, status=413)
 
@@ -41,7 +43,7 @@ def reencode_image(file: IO[bytes]) -> EncodedImage:
         image = decode_image(file)
     except Image.DecompressionBombError as error:
         raise TooManyPixelsError from error
-    except (OSError, SyntaxError, ValueError) as error:
+    except (EOFError, OSError, SyntaxError, ValueError) as error:
         message = "The file is not a complete JPEG, PNG or WebP image."
         raise FieldError(ErrorCode.UNSUPPORTED_MEDIA_TYPE, "file", message, status=415) from error
     return EncodedImage(encode_jpeg(image), encode_jpeg(scale_down(image, THUMBNAIL_SIDE_PX)))
@@ -51,7 +53,8 @@ def decode_image(file: IO[bytes]) -> Image.Image:
     """Return upright RGB pixels on white, at most `IMAGE_SIDE_PX` on a side."""
     source = Image.open(file, formats=ACCEPTED_FORMATS)
     megapixels = source.width * source.height / 1_000_000
-    if megapixels > MAX_MEGAPIXELS or max(source.size) > MAX_SOURCE_SIDE_PX:
+    max_megapixels = MAX_WEBP_MEGAPIXELS if source.format == "WEBP" else MAX_MEGAPIXELS
+    if megapixels > max_megapixels or max(source.size) > MAX_SOURCE_SIDE_PX:
         raise TooManyPixelsError
     # Lets the JPEG decoder skip resolution that would be discarded.
     source.draft(None, (IMAGE_SIDE_PX, IMAGE_SIDE_PX))

@@ -21,7 +21,7 @@ MAX_FILE_MB = {MediaKind.IMAGE: 15, MediaKind.TRACK: 25}
 MULTIPART_OVERHEAD_BYTES = 16 * 1024
 MAX_UPLOAD_BODY_BYTES = max(MAX_FILE_MB.values()) * BYTES_PER_MB + MULTIPART_OVERHEAD_BYTES
 
-# A 50-megapixel image takes 400 MB to decode, so a process decodes one at a time.
+# The largest image takes about 300 MB to decode, so a process decodes one at a time.
 image_decoding_lock = Lock()
 
 
