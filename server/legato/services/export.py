@@ -127,13 +127,15 @@ def get_export_page(user: CurrentUser, cursor: str | None) -> ExportPage:
     remaining_count = PAGE_SIZE
     next_cursor = None
     for name in section_names:
-        records[name] = rows = execute_statement(
+        rows = execute_statement(
             SECTIONS[name],
             viewer_id=user.id,
             cursor_timestamp=keyset.timestamp,
             cursor_id=keyset.id,
             row_limit=remaining_count,
         ).all()
+        # As dicts, because Pydantic tries each camelCase alias first, and a miss on a row is slow.
+        records[name] = [row._asdict() for row in rows]
         remaining_count -= len(rows)
         keyset = FIRST_PAGE_KEYSET
         if remaining_count == 0:
