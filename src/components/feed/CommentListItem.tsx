@@ -58,7 +58,9 @@ export const CommentListItem = memo(function CommentListItem({
         <AppText variant="strong" numberOfLines={1} style={styles.nickname}>
           {author.nickname}
         </AppText>
-        <AppText variant="caption">{relativeTime}</AppText>
+        <AppText variant="caption" style={styles.time}>
+          {relativeTime}
+        </AppText>
       </View>
       <AppText selectable={delivery === 'sent'} color={delivery === 'sent' ? 'text' : 'mutedText'}>
         {body}
@@ -101,6 +103,7 @@ const styles = StyleSheet.create({
   content: { flex: 1 },
   titleLine: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
   nickname: { flexShrink: 1 },
+  time: { flexShrink: 0 },
   status: { gap: 2, paddingTop: spacing.xs },
   options: { marginTop: -10, marginLeft: -spacing.md },
 });

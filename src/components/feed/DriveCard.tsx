@@ -17,6 +17,8 @@ import { DriveCardPhoto } from './DriveCardPhoto';
 import { PostActions } from './PostActions';
 import { PostAuthor } from './PostAuthor';
 
+const preventWrapping = (text: string) => text.replaceAll(' ', '\u00a0');
+
 export const DriveCard = memo(function DriveCard({ post }: { post: PostCard }): ReactNode {
   const { t } = useTranslation();
   const format = useFormatters();
@@ -25,7 +27,10 @@ export const DriveCard = memo(function DriveCard({ post }: { post: PostCard }): 
   const openSafetySheet = useOpenSafetySheet();
   const isNarrow = useIsNarrowScreen();
   const { id: driveId, author } = post;
-  const corners = t('feed.card.cornerCount', { count: post.cornerCount });
+  const corners = t('feed.card.cornerCount', {
+    count: post.cornerCount,
+    corners: format.number(post.cornerCount),
+  });
   const climb = t('feed.card.elevationGain', { elevation: format.elevation(post.elevGainM).text });
 
   return (
@@ -55,7 +60,7 @@ export const DriveCard = memo(function DriveCard({ post }: { post: PostCard }): 
       )}
       <PostActions post={post} style={styles.actions}>
         <AppText variant="caption" align="right" numberOfLines={2} style={styles.terrain}>
-          {isNarrow ? corners : `${corners} · ${climb}`}
+          {isNarrow ? corners : [corners, climb].map(preventWrapping).join(' · ')}
         </AppText>
       </PostActions>
     </Card>

@@ -5,8 +5,9 @@ import { Pressable, StyleSheet, View } from 'react-native';
 
 import { getScoreBand } from '../../analysis/score';
 import type { PostCard } from '../../api/socialTypes';
-import { useFormatSharedDistance } from '../../hooks/social/useSharedDistance';
+import { usePostDistance } from '../../hooks/social/useSharedDistance';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useMediaUrl } from '../../hooks/useMediaUrl';
 import { applyOpacity, fixedColors } from '../../theme/colors';
 import { getScoreColor } from '../../theme/scoreBands';
@@ -35,12 +36,15 @@ interface DriveCardPhotoProps {
 
 function ScoreSummary({ score, isBrakingOnly }: { score: number; isBrakingOnly: boolean }) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowScreen();
   return (
     <View style={styles.score}>
       <View style={styles.scoreLabels}>
-        <AppText variant="label" color="secondaryText" maxFontSizeMultiplier={1.2}>
-          {t(isBrakingOnly ? 'common.score.brakingOnly' : 'common.score.smoothness')}
-        </AppText>
+        {(isBrakingOnly || !isNarrow) && (
+          <AppText variant="label" color="secondaryText" maxFontSizeMultiplier={1.2}>
+            {t(isBrakingOnly ? 'common.score.brakingOnly' : 'common.score.smoothness')}
+          </AppText>
+        )}
         <AppText variant="label" color={getScoreColor(score)} maxFontSizeMultiplier={1.2}>
           {t(`common.scoreBand.${getScoreBand(score)}`)}
         </AppText>
@@ -53,8 +57,9 @@ function ScoreSummary({ score, isBrakingOnly }: { score: number; isBrakingOnly: 
 export function DriveCardPhoto({ post, onPress }: DriveCardPhotoProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormatters();
-  const distance = useFormatSharedDistance()(post.distanceKm);
+  const distance = usePostDistance(post);
   const resolveMediaUrl = useMediaUrl();
+  const isNarrow = useIsNarrowScreen();
   const unscoredText = t(`common.unscored.${post.unscoredReason ?? 'tooShort'}`);
   const description = [
     t('feed.card.open', { title: format.driveTitle(post), nickname: post.author.nickname }),
@@ -83,7 +88,12 @@ export function DriveCardPhoto({ post, onPress }: DriveCardPhotoProps): ReactNod
             style={styles.route}
           />
           <View style={styles.figures}>
-            <Numeral {...distance} size={34} unitColor="secondaryText" />
+            <Numeral
+              {...distance}
+              size={isNarrow ? 28 : 34}
+              unitColor="secondaryText"
+              style={styles.distance}
+            />
             {post.flowScore === null ? (
               <AppText variant="caption" color="secondaryText" maxFontSizeMultiplier={1.2}>
                 {unscoredText}
@@ -111,6 +121,7 @@ const styles = StyleSheet.create({
     marginHorizontal: spacing.lg,
     marginBottom: spacing.md,
   },
+  distance: { flexShrink: 1 },
   score: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   scoreLabels: { alignItems: 'flex-end' },
 });

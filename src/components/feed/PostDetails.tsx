@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Post, PostCard } from '../../api/socialTypes';
-import { useFormatSharedDistance } from '../../hooks/social/useSharedDistance';
+import { usePostDistance } from '../../hooks/social/useSharedDistance';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { spacing } from '../../theme/tokens';
@@ -16,6 +16,9 @@ import { ScoreBreakdown } from '../drive/ScoreBreakdown';
 import { PostCarCard } from './PostCarCard';
 import { PostScore } from './PostScore';
 
+/** A longer title takes the full width, and not the column beside the score. */
+const MAX_SIDE_TITLE_LENGTH = 32;
+
 interface PostDetailsProps {
   card: PostCard;
   /** Undefined while only the cached card is known. */
@@ -26,7 +29,7 @@ interface PostDetailsProps {
 export function PostDetails({ card, post }: PostDetailsProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormatters();
-  const distance = useFormatSharedDistance()(card.distanceKm);
+  const distance = usePostDistance(card);
   const isNarrow = useIsNarrowScreen();
   const statistics: Statistic[] = [
     { label: t('feed.post.elevationGain'), ...format.elevation(card.elevGainM) },
@@ -36,15 +39,22 @@ export function PostDetails({ card, post }: PostDetailsProps): ReactNode {
     statistics.push({ label: t('feed.post.twistIndex'), ...format.twistIndex(post.twistIndex) });
   }
 
+  const title = format.driveTitle(card);
+  const isTitleLong = title.length > MAX_SIDE_TITLE_LENGTH;
+  const heading = (
+    <AppText role="heading" variant="heading">
+      {title}
+    </AppText>
+  );
+
   return (
     <View style={styles.details}>
+      {isTitleLong && heading}
       <View style={styles.headline}>
         <View style={styles.textGroup}>
-          <AppText role="heading" variant="heading">
-            {format.driveTitle(card)}
-          </AppText>
+          {!isTitleLong && heading}
           <AppText variant="caption">{format.weekdayDate(card.startedAt, card.timeZone)}</AppText>
-          <Numeral {...distance} size={isNarrow ? 44 : 56} />
+          <Numeral {...distance} size={isNarrow ? 34 : 56} />
         </View>
         <PostScore post={card} size={isNarrow ? 100 : 116} />
       </View>

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { PostCard } from '../../api/socialTypes';
 import { useEngagement } from '../../hooks/social/useEngagement';
-import { useFormatSharedDistance } from '../../hooks/social/useSharedDistance';
+import { usePostDistance } from '../../hooks/social/useSharedDistance';
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useMediaUrl } from '../../hooks/useMediaUrl';
 import { useRelativeTime } from '../../hooks/useRelativeTime';
@@ -20,7 +20,7 @@ import { PostScore } from './PostScore';
 export function PostSummaryCard({ post }: { post: PostCard }): ReactNode {
   const { t } = useTranslation();
   const relativeTime = useRelativeTime(post.startedAt);
-  const distance = useFormatSharedDistance()(post.distanceKm);
+  const distance = usePostDistance(post);
   const resolveMediaUrl = useMediaUrl();
   const navigation = useNavigation();
   const isNarrow = useIsNarrowScreen();

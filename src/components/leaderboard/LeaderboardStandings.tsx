@@ -30,7 +30,7 @@ export function LeaderboardStandings({ leaderboard }: { leaderboard: Leaderboard
         {[weekText, t('social.leaderboard.scope')].filter(Boolean).join(' · ')}
       </AppText>
       {topEntries.length > 0 && <LeaderboardTopThree entries={topEntries} />}
-      {otherEntries.length > 0 && (
+      {hasOtherMembers && otherEntries.length > 0 && (
         <RowGroup>
           <RankHeaderRow />
           {otherEntries.map((entry, index) => (

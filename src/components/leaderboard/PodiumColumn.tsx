@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { LeaderboardEntry } from '../../api/socialTypes';
 import { useFormatSharedDistance } from '../../hooks/social/useSharedDistance';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useAccountServices } from '../../hooks/useServices';
 import { applyOpacity, medalColors } from '../../theme/colors';
 import { getScoreColor } from '../../theme/scoreBands';
@@ -37,6 +38,7 @@ export function PodiumColumn({ entry, index }: PodiumColumnProps): ReactNode {
   const { scheme, colors } = useTheme();
   const navigation = useNavigation();
   const formatDistance = useFormatSharedDistance();
+  const isNarrow = useIsNarrowScreen();
   const describeEntry = useDescribeEntry();
   const { user, rank, totals } = entry;
   const isViewer = user.id === useAccountServices().accountId;
@@ -63,7 +65,7 @@ export function PodiumColumn({ entry, index }: PodiumColumnProps): ReactNode {
         >
           {user.nickname}
         </AppText>
-        <Numeral {...formatDistance(totals.distanceKm)} size={numeralSize} />
+        <Numeral {...formatDistance(totals.distanceKm)} size={isNarrow ? 15 : numeralSize} />
         <View style={[styles.pillar, { height: pillarHeight }]}>
           <LinearGradient
             colors={[applyOpacity(medalColor, isDark ? 0.2 : 0.4), applyOpacity(medalColor, 0.04)]}

@@ -34,7 +34,7 @@ function Count({ label, count, onPress }: { label: string; count?: number; onPre
       onPress={onPress}
       style={styles.count}
     >
-      <Numeral value={count === undefined ? '–' : format.number(count)} size={20} />
+      <Numeral value={count === undefined ? '–' : format.number(count)} size={isNarrow ? 17 : 20} />
       <AppText variant={isNarrow ? 'footnote' : 'label'} numberOfLines={1} adjustsFontSizeToFit>
         {label}
       </AppText>

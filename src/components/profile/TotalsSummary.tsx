@@ -22,7 +22,7 @@ export function TotalsSummary({ label, distance, avgScore }: TotalsSummaryProps)
     <View style={styles.summary}>
       <View accessible style={styles.distance}>
         <AppText variant="label">{label}</AppText>
-        <Numeral {...distance} size={isNarrow ? 34 : 44} />
+        <Numeral {...distance} size={isNarrow ? 28 : 44} />
       </View>
       {avgScore !== null && (
         <>

@@ -4,10 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { PostCard } from '../../api/socialTypes';
 import type { PagedList } from '../../hooks/social/usePagedQuery';
-import {
-  convertSharedDistanceToM,
-  useFormatSharedDistance,
-} from '../../hooks/social/useSharedDistance';
+import { convertSharedDistanceToM, usePostDistance } from '../../hooks/social/useSharedDistance';
 import { useFormatters } from '../../hooks/useFormatters';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
@@ -22,7 +19,7 @@ import { PageFooter } from '../social/PageFooter';
 function PostRow({ post }: { post: PostCard }) {
   const format = useFormatters();
   const navigation = useNavigation();
-  const distance = useFormatSharedDistance()(post.distanceKm);
+  const distance = usePostDistance(post);
   return (
     <DriveRow
       drive={{

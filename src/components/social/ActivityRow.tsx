@@ -43,7 +43,9 @@ export function ActivityRow({ activity }: { activity: Activity }): ReactNode {
             <AppText variant="strong" numberOfLines={1} style={styles.nickname}>
               {nickname}
             </AppText>
-            <AppText variant="caption">{relativeTime}</AppText>
+            <AppText variant="caption" style={styles.time}>
+              {relativeTime}
+            </AppText>
           </View>
           <AppText
             variant="caption"
@@ -82,4 +84,5 @@ const styles = StyleSheet.create({
   textGroup: { flex: 1 },
   titleLine: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
   nickname: { flexShrink: 1 },
+  time: { flexShrink: 0 },
 });

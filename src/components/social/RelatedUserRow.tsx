@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { RelatedUser } from '../../api/socialTypes';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useAccountServices } from '../../hooks/useServices';
 import { spacing } from '../../theme/tokens';
 import { FollowButton } from './FollowButton';
@@ -24,16 +25,24 @@ function describeRelation({ isFollower, isPublic }: RelatedUser) {
 export function RelatedUserRow({ user, onOptionsPress }: RelatedUserRowProps): ReactNode {
   const { t } = useTranslation();
   const { accountId } = useAccountServices();
-  if (user.id === accountId) return <UserRow user={user} subtitle={t('social.user.you')} />;
+  const isNarrow = useIsNarrowScreen();
+  const avatarSize = isNarrow ? 36 : 44;
+  if (user.id === accountId)
+    return <UserRow user={user} avatarSize={avatarSize} subtitle={t('social.user.you')} />;
 
   const relation = describeRelation(user);
   return (
     <UserRow
       user={user}
+      avatarSize={avatarSize}
       subtitle={t(`social.user.${relation}`)}
       subtitleIcon={relation === 'private' ? 'lock-closed' : undefined}
     >
-      <FollowButton user={user} size="small" style={styles.followButton} />
+      <FollowButton
+        user={user}
+        size="small"
+        style={[styles.followButton, isNarrow && styles.narrowFollowButton]}
+      />
       {onOptionsPress ? (
         <OptionsButton
           accessibilityLabel={t('social.user.options', { nickname: user.nickname })}
@@ -48,4 +57,5 @@ export function RelatedUserRow({ user, onOptionsPress }: RelatedUserRowProps): R
 
 const styles = StyleSheet.create({
   followButton: { minWidth: 100, paddingHorizontal: spacing.md },
+  narrowFollowButton: { minWidth: 84, paddingHorizontal: 10 },
 });

@@ -71,6 +71,7 @@ export function usePost(driveId: string): RemotePost {
   const queryClient = useQueryClient();
   const { data: post, ...state } = useRemoteQuery({
     queryKey: socialKeys.post(driveId),
+    staleTime: 0,
     async queryFn({ signal }) {
       const sequence = social.engagement.createSequence();
       const loadedPost = await getPost(api, driveId, signal);

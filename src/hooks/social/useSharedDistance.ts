@@ -1,3 +1,4 @@
+import type { PostCard } from '../../api/socialTypes';
 import type { Quantity } from '../../utils/quantityFormatters';
 import { useFormatters } from '../useFormatters';
 
@@ -9,4 +10,11 @@ export function convertSharedDistanceToM(distanceKm: number): number {
 export function useFormatSharedDistance(): (distanceKm: number) => Quantity {
   const format = useFormatters();
   return (distanceKm) => format.distance(convertSharedDistanceToM(distanceKm), 0);
+}
+
+/** A drive that rounds to 0 km did move, so it reads "<1 km". */
+export function usePostDistance({ distanceKm }: PostCard): Quantity {
+  const { value, unit, text } = useFormatSharedDistance()(Math.max(1, distanceKm));
+  const prefix = distanceKm === 0 ? '<' : '';
+  return { value: prefix + value, unit, text: prefix + text };
 }

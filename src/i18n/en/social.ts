@@ -71,8 +71,7 @@ export const social = {
     weekly: 'This week',
     allTime: 'All time',
     scope: 'Mutual followers, by distance',
-    rules:
-      'Counts scored drives recorded with Legato. Imported drives and drives set to Only me are left out.',
+    rules: 'Only scored drives count. Imported and Only me drives are left out.',
     driver: 'Driver',
     distance: 'Distance',
     average: 'Avg',
@@ -83,7 +82,7 @@ export const social = {
     entryWithoutDrives: '{{nickname}}, no drives yet',
     alone: {
       title: 'It takes two',
-      message: 'Friends appear here once you follow each other.',
+      message: 'When you and a friend follow each other, you’ll both be ranked here.',
     },
   },
   followList: {

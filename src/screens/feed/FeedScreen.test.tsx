@@ -41,6 +41,12 @@ test('gives the reason that a drive has no score', async () => {
   expect(screen.getByText('Too short to score')).toBeOnTheScreen();
 });
 
+test('shows a drive that rounds to 0 km as under 1 km', async () => {
+  await openFeed({ summary: { distanceM: 300 } });
+
+  expect(await findCard('Over the ridge')).toHaveAccessibleName(/, <1 km, /);
+});
+
 test('suggests finding friends when it is empty', async () => {
   renderApp(await startPhone(), 'FeedTab');
 
