@@ -3,11 +3,13 @@ import { runAtomically } from './runAtomically';
 import { ACCOUNT_TABLES } from './schema/accountTables';
 import { DRIVE_TABLES } from './schema/driveTables';
 import { RECORDING_TABLES } from './schema/recordingTables';
+import { ROAD_MATCH_TABLES } from './schema/roadMatchTables';
 import { ROAD_TABLES } from './schema/roadTables';
 
 /** The script at index n migrates `user_version` n to n + 1. Never edit a released script. */
 export const MIGRATIONS: readonly string[] = [
   ACCOUNT_TABLES + DRIVE_TABLES + ROAD_TABLES + RECORDING_TABLES,
+  ROAD_MATCH_TABLES,
 ];
 
 export async function migrateDatabase(
