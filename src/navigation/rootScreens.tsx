@@ -9,6 +9,8 @@ import { PostScreen } from '../screens/feed/PostScreen';
 import { ExportScreen } from '../screens/export/ExportScreen';
 import { ImportScreen } from '../screens/import/ImportScreen';
 import { ChangeNicknameScreen } from '../screens/profile/ChangeNicknameScreen';
+import { NewRoadScreen } from '../screens/roads/NewRoadScreen';
+import { RoadDrivePickerScreen } from '../screens/roads/RoadDrivePickerScreen';
 import { Stack } from './stack';
 
 /** Registered in the root stack only, so they cover the tab bar. */
@@ -50,5 +52,12 @@ export const rootScreens = (
     <Stack.Screen name="Post" component={PostScreen} />
     <Stack.Screen name="Export" component={ExportScreen} />
     <Stack.Screen name="Import" component={ImportScreen} />
+    <Stack.Screen
+      name="RoadDrivePicker"
+      component={RoadDrivePickerScreen}
+      options={{ animation: 'slide_from_bottom' }}
+    />
+    {/* A back swipe would compete with the start handle at the edge of the screen. */}
+    <Stack.Screen name="NewRoad" component={NewRoadScreen} options={{ gestureEnabled: false }} />
   </Stack.Group>
 );

@@ -4,7 +4,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 export type TabRoutes = {
   RecordTab: NavigatorScreenParams<{ Record: undefined }> | undefined;
   FeedTab: undefined;
-  RoadsTab: undefined;
+  RoadsTab: NavigatorScreenParams<Pick<AppRoutes, 'RoadDetail'>> | undefined;
   GarageTab: undefined;
   ProfileTab: undefined;
 };
@@ -45,7 +45,7 @@ export type AppRoutes = {
   Comments: { driveId: string; isComposing?: boolean };
   CarForm: { carId: string } | undefined;
   RoadDrivePicker: undefined;
-  NewRoad: { driveId: string };
+  NewRoad: { driveId: string; isFromPicker?: boolean };
   ShareCard: { driveId: string };
   Paywall: undefined;
   Export: undefined;

@@ -10,6 +10,7 @@ import { UserProfileScreen } from '../screens/profile/UserProfileScreen';
 import { ActivityScreen } from '../screens/social/ActivityScreen';
 import { LeaderboardScreen } from '../screens/social/LeaderboardScreen';
 import { SearchScreen } from '../screens/social/SearchScreen';
+import { RoadDetailScreen } from '../screens/roads/RoadDetailScreen';
 import { Stack } from './stack';
 
 /**
@@ -29,5 +30,6 @@ export const sharedScreens = (
     <Stack.Screen name="Activity" component={ActivityScreen} />
     <Stack.Screen name="Leaderboard" component={LeaderboardScreen} />
     <Stack.Screen name="Search" component={SearchScreen} />
+    <Stack.Screen name="RoadDetail" component={RoadDetailScreen} />
   </Stack.Group>
 );

@@ -7,6 +7,7 @@ import { spacing } from '../../theme/tokens';
 import { InlineMessage } from '../common/InlineMessage';
 import { CostPoints } from '../moments/CostPoints';
 import { PerformancePanel } from '../performance/PerformancePanel';
+import { DriveRoads } from '../roads/DriveRoads';
 import { AudienceDropdown } from './AudienceDropdown';
 import { CarDropdown } from './CarDropdown';
 import { DriveHeadline } from './DriveHeadline';
@@ -55,6 +56,7 @@ export function DriveSections({
       {isScored && (
         <CostPoints moments={moments} timeZone={drive.timeZone} onSelect={onSelectMoment} />
       )}
+      <DriveRoads driveId={drive.id} />
       {drive.polyline.length > 0 && <PerformancePanel drive={drive} />}
       <SharingSection drive={drive} />
     </View>

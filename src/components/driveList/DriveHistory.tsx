@@ -13,10 +13,11 @@ import { HistoryUpgradePrompt } from './HistoryUpgradePrompt';
 
 interface DriveHistoryProps {
   drives: HistoryDrive[];
+  onSelectDrive: (driveId: string) => void;
   onEndReached: () => void;
 }
 
-function renderItem({ item }: { item: HistoryItem }) {
+function renderItem(item: HistoryItem, onSelectDrive: (driveId: string) => void) {
   switch (item.type) {
     case 'month':
       return <SectionHeader variant="label" title={item.title} />;
@@ -28,12 +29,17 @@ function renderItem({ item }: { item: HistoryItem }) {
           drive={item.drive}
           isFirstInGroup={item.isFirstInGroup}
           isLastInGroup={item.isLastInGroup}
+          onPress={() => onSelectDrive(item.drive.id)}
         />
       );
   }
 }
 
-export function DriveHistory({ drives, onEndReached }: DriveHistoryProps): ReactNode {
+export function DriveHistory({
+  drives,
+  onSelectDrive,
+  onEndReached,
+}: DriveHistoryProps): ReactNode {
   const { colors } = useTheme();
   const format = useFormatters();
   const synchronize = useSynchronize();
@@ -53,7 +59,7 @@ export function DriveHistory({ drives, onEndReached }: DriveHistoryProps): React
   return (
     <FlashList
       data={items}
-      renderItem={renderItem}
+      renderItem={({ item }) => renderItem(item, onSelectDrive)}
       keyExtractor={({ key }) => key}
       getItemType={({ type }) => type}
       onEndReached={onEndReached}

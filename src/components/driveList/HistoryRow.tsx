@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -14,22 +13,23 @@ interface HistoryRowProps {
   drive: HistoryDrive;
   isFirstInGroup: boolean;
   isLastInGroup: boolean;
+  onPress: () => void;
 }
 
 /** Draws its own slice of the group's card, because a virtualised list cannot nest rows in one. */
-export function HistoryRow({ drive, isFirstInGroup, isLastInGroup }: HistoryRowProps): ReactNode {
+export function HistoryRow({
+  drive,
+  isFirstInGroup,
+  isLastInGroup,
+  onPress,
+}: HistoryRowProps): ReactNode {
   const styles = useStyles();
-  const navigation = useNavigation();
   const Row = drive.isLocked ? LockedRow : DriveRow;
 
   return (
     <View style={[styles.slice, isFirstInGroup && styles.first, isLastInGroup && styles.last]}>
       {!isFirstInGroup && <Divider />}
-      <Row
-        drive={drive}
-        status={<DriveRowStatus drive={drive} />}
-        onPress={() => navigation.navigate('DriveDetail', { driveId: drive.id })}
-      />
+      <Row drive={drive} status={<DriveRowStatus drive={drive} />} onPress={onPress} />
     </View>
   );
 }

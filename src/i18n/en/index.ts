@@ -14,6 +14,7 @@ import { social } from './social';
 import { navigation } from './navigation';
 import { dataExport } from './dataExport';
 import { gpxImport } from './gpxImport';
+import { roads } from './roads';
 import { record } from './record';
 
 export const en = {
@@ -32,6 +33,7 @@ export const en = {
   pro,
   settings,
   record,
+  roads,
   dataExport,
   gpxImport,
 } as const;

@@ -71,7 +71,11 @@ export function DriveListScreen({ navigation }: ScreenProps<'DriveList'>): React
     <Screen header={header} isScrollable={false}>
       <RestoreBanner />
       {drives?.length ? (
-        <DriveHistory drives={drives} onEndReached={() => setCountAtEnd(drives.length)} />
+        <DriveHistory
+          drives={drives}
+          onSelectDrive={(driveId) => navigation.navigate('DriveDetail', { driveId })}
+          onEndReached={() => setCountAtEnd(drives.length)}
+        />
       ) : (
         <ScrollView contentContainerStyle={styles.status}>{renderStatus()}</ScrollView>
       )}

@@ -8,6 +8,7 @@ import { createOutbox, type Outbox } from '../outbox/outbox';
 import { type AvatarService, createAvatarService } from '../photos/avatarService';
 import { type CarPhotoService, createCarPhotoService } from '../photos/carPhotoService';
 import { RecordingService } from '../recording/RecordingService';
+import { createRoadMatcher, type RoadMatcher } from '../roads/roadMatcher';
 import {
   createSubscriptionService,
   type SubscriptionService,
@@ -24,6 +25,7 @@ export interface AccountServices extends AccountScope {
   drives: DriveService;
   tracks: TrackService;
   roads: RoadRepository;
+  roadMatcher: RoadMatcher;
   sync: SyncService;
   outbox: Outbox;
   carPhotos: CarPhotoService;
@@ -52,6 +54,7 @@ export function createAccountServices(device: DeviceServices, me: Me): AccountSe
     roads,
     sync,
     outbox,
+    roadMatcher: createRoadMatcher({ ...scope, profile, drives, tracks, roads, sync }),
     recording: new RecordingService(scope, drives),
     social: createSocialServices(scope, outbox),
     carPhotos: createCarPhotoService(scope, cars, outbox),

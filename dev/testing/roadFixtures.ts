@@ -1,0 +1,40 @@
+import { randomUUID } from 'node:crypto';
+
+import { analyzeDrive } from '../../src/analysis/analyzeDrive';
+import type { Recording } from '../../src/analysis/samples';
+import type { AccountServices } from '../../src/services/account/createAccountServices';
+import { createRoadFromDrive } from '../../src/services/roads/createRoadFromDrive';
+import { addDrive } from '../../src/services/testing/factories';
+import { DEFAULT_ORIGIN } from '../simulator/sensors';
+import { type ScenarioOptions, simulateCruise, simulateHardStop } from '../simulator/scenarios';
+
+/* Every drive here goes east from the simulator's origin, and the road lies along them. */
+
+export const ROAD_RANGE = { startM: 200, endM: 1100 };
+export const DISTANT_ORIGIN = { ...DEFAULT_ORIGIN, lat: DEFAULT_ORIGIN.lat + 1 };
+
+export function getStartTimeMs(dayOfJune: number): number {
+  return Date.UTC(2025, 5, dayOfJune, 9);
+}
+
+export async function addRecording(account: AccountServices, recording: Recording) {
+  return addDrive(account, { analysis: await analyzeDrive(recording) });
+}
+
+/** 2 km that score 100. */
+export function addSmoothDrive(account: AccountServices, dayOfJune = 1, options?: ScenarioOptions) {
+  const startedAt = getStartTimeMs(dayOfJune);
+  return addRecording(account, simulateCruise({ startedAt, ...options }));
+}
+
+/** A drive with one hard stop inside ROAD_RANGE. */
+export function addRoughDrive(account: AccountServices, dayOfJune = 1) {
+  return addRecording(account, simulateHardStop({ startedAt: getStartTimeMs(dayOfJune) }));
+}
+
+/** Saves ROAD_RANGE of the drive as a road and resolves to the road's id. */
+export async function addRoadFromDrive(account: AccountServices, driveId: string) {
+  const id = randomUUID();
+  await createRoadFromDrive(account, { id, name: 'Larch Pass', driveId, range: ROAD_RANGE });
+  return id;
+}
