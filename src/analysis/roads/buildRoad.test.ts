@@ -2,7 +2,7 @@ import { simulateCruise, simulateManoeuvres } from '../../../dev/simulator/scena
 import { analyzeDrive } from '../analyzeDrive';
 import { computeDistanceM } from '../geo';
 import type { Recording } from '../samples';
-import { expectBetween } from '../testing/expectBetween';
+import { expectBetween } from '../../../dev/testing/expectBetween';
 import {
   followWaypoints,
   offsetCoordinate,

@@ -7,23 +7,35 @@ import { projectOnSegment } from './segmentDistance';
 const MAX_DISTANCE_M = 250;
 const MAX_DISTANCE_DEG = MAX_DISTANCE_M / METRES_PER_DEGREE;
 
-function isNearLine(point: Coordinate, line: readonly Coordinate[]): boolean {
+/** The indices, counted through the whole route, of the segments that pass near `point`. */
+function findNearSegments(point: Coordinate, route: readonly (readonly Coordinate[])[]): number[] {
   const [minLat, maxLat] = [point.lat - MAX_DISTANCE_DEG, point.lat + MAX_DISTANCE_DEG];
-  for (let index = 1; index < line.length; index++) {
-    const from = line[index - 1];
-    const to = line[index];
-    if ((from.lat < minLat && to.lat < minLat) || (from.lat > maxLat && to.lat > maxLat)) continue;
-    if (projectOnSegment(point, from, to).distanceM <= MAX_DISTANCE_M) return true;
+  const indices: number[] = [];
+  let offset = 0;
+  for (const line of route) {
+    for (let index = 1; index < line.length; index++) {
+      const from = line[index - 1];
+      const to = line[index];
+      if ((from.lat < minLat && to.lat < minLat) || (from.lat > maxLat && to.lat > maxLat))
+        continue;
+      if (projectOnSegment(point, from, to).distanceM <= MAX_DISTANCE_M)
+        indices.push(offset + index);
+    }
+    offset += line.length;
   }
-  return false;
+  return indices;
 }
 
-/** Tests a drive's decoded route against a road's ends, so that only candidates' tracks are loaded. */
+/**
+ * Whether a drive's decoded route passes near a road's start and later near its end. It needs no
+ * track, so only candidates' tracks have to be loaded.
+ */
 export function isRoadCandidate(
   road: Pick<RoadGeometry, 'startLat' | 'startLon' | 'endLat' | 'endLon'>,
   route: readonly (readonly Coordinate[])[],
 ): boolean {
-  const start = { lat: road.startLat, lon: road.startLon };
-  const end = { lat: road.endLat, lon: road.endLon };
-  return [start, end].every((point) => route.some((line) => isNearLine(point, line)));
+  const [firstAtStart] = findNearSegments({ lat: road.startLat, lon: road.startLon }, route);
+  if (firstAtStart === undefined) return false;
+  const atEnd = findNearSegments({ lat: road.endLat, lon: road.endLon }, route);
+  return atEnd.some((index) => index >= firstAtStart);
 }

@@ -4,7 +4,7 @@ import { simulateDrive } from '../../../dev/simulator/simulateDrive';
 import { analyzeDrive } from '../analyzeDrive';
 import { decodeRoute, encodePolyline } from '../polyline';
 import type { Recording } from '../samples';
-import { expectBetween } from '../testing/expectBetween';
+import { expectBetween } from '../../../dev/testing/expectBetween';
 import {
   editFixes,
   followWaypoints,
@@ -218,6 +218,10 @@ describe('a candidate', () => {
 
   it('has both ends near the route, also between its points', () => {
     expect(isRoadCandidate(createEnds([900, 20], [1820, 900]), route)).toBe(true);
+  });
+
+  it('is not a road whose end the route passes before its start', () => {
+    expect(isRoadCandidate(createEnds([1820, 900], [900, 20]), route)).toBe(false);
   });
 
   it('is not a road with one end away from the route', () => {
