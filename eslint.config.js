@@ -3,7 +3,7 @@ const prettierConfig = require('eslint-config-prettier');
 const { defineConfig } = require('eslint/config');
 const typescriptEslint = require('typescript-eslint');
 
-const TEST_FILES = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**'];
+const TEST_FILES = ['**/*.test.{ts,tsx}', 'dev/testing/**', 'e2e/**'];
 const REACT_PACKAGES = ['react', 'react-native', 'react-native-*', 'expo', 'expo-*', '@expo/*'];
 
 /** Lists, for each layer under src/, the layers that it must not import. */
@@ -58,7 +58,7 @@ module.exports = defineConfig([
         {
           zones: [
             ...layerZones,
-            { target: ['./src', './index.ts'], from: ['./dev', './e2e', './src/testing'] },
+            { target: ['./src', './index.ts'], from: ['./dev', './e2e'] },
             {
               target: ['./src/!(platform)/**', './src/*.tsx', './src/platform/*.ts'],
               from: './src/platform/expo',

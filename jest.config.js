@@ -18,7 +18,7 @@ function createPlatformProject(platform) {
     testMatch: ['**/*.test.tsx', '**/platform/expo/**/*.test.ts'],
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
-    setupFilesAfterEnv: ['<rootDir>/src/testing/setup.tsx'],
+    setupFilesAfterEnv: ['<rootDir>/dev/testing/setup.tsx'],
     transformIgnorePatterns: [`/node_modules/(?!${ESM_PACKAGES.join('|')})`],
   };
 }

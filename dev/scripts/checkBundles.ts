@@ -4,7 +4,7 @@ import path from 'node:path';
 
 import { DEV_DIRECTORY, ROOT_DIRECTORY, spawnExpo, waitForExit } from './processes';
 
-const DEV_MODULE = /^\/(dev|e2e|benchmarks)\/|^\/src\/(.*\/)?testing\/|^\/node_modules\/sql\.js\//;
+const DEV_MODULE = /^\/(dev|e2e|benchmarks)\/|^\/node_modules\/sql\.js\//;
 // Hermes has no compiler for Linux on Arm.
 const CAN_COMPILE_BYTECODE = process.platform !== 'linux' || process.arch === 'x64';
 

@@ -4,12 +4,7 @@ import { startInMemoryServer } from '../server/startInMemoryServer';
 import { simulateCruise } from '../simulator/scenarios';
 import type { LocationFix, Recording } from '../../src/analysis/samples';
 import type { Drive } from '../../src/models/drive';
-import {
-  launchApp,
-  relaunchPhone,
-  signIn,
-  type TestPhone,
-} from '../../src/services/testing/testPhone';
+import { launchApp, relaunchPhone, signIn, type TestPhone } from './testPhone';
 import type { RecordingState } from '../../src/services/recording/recordingState';
 
 export const START_TIME_MS = Date.UTC(2026, 5, 14, 7, 42);

@@ -4,7 +4,7 @@ import { analyzeDrive } from '../../src/analysis/analyzeDrive';
 import type { Recording } from '../../src/analysis/samples';
 import type { AccountServices } from '../../src/services/account/createAccountServices';
 import { createRoadFromDrive } from '../../src/services/roads/createRoadFromDrive';
-import { addDrive } from '../../src/services/testing/factories';
+import { addDrive } from './factories';
 import { DEFAULT_ORIGIN } from '../simulator/sensors';
 import { type ScenarioOptions, simulateCruise, simulateHardStop } from '../simulator/scenarios';
 

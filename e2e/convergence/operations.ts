@@ -1,7 +1,7 @@
 import type { Random } from '../../dev/simulator/random';
 import type { DriveFields } from '../../src/models/drive';
 import type { AccountServices } from '../../src/services/account/createAccountServices';
-import { addCar, addDrive, addRoad, createRun } from '../../src/services/testing/factories';
+import { addCar, addDrive, addRoad, createRun } from '../../dev/testing/factories';
 import type { History } from './History';
 
 const AUDIENCES = ['private', 'followers', 'everyone'] as const;

@@ -6,7 +6,7 @@ import { simulateDrive } from '../../dev/simulator/simulateDrive';
 import { analyzeDrive } from './analyzeDrive';
 import { toMotionColumns, type Recording } from './samples';
 import { computeScore, sumPointsLost } from './score';
-import { expectBetween } from './testing/expectBetween';
+import { expectBetween } from '../../dev/testing/expectBetween';
 import {
   editFixes,
   editMotion,

@@ -8,7 +8,7 @@ import { simulateDrive } from '../../dev/simulator/simulateDrive';
 import { analyzeDrive } from './analyzeDrive';
 import { previewDrive } from './previewDrive';
 import { toMotionColumns } from './samples';
-import { expectBetween } from './testing/expectBetween';
+import { expectBetween } from '../../dev/testing/expectBetween';
 import {
   editFixes,
   editMotion,

@@ -1,5 +1,5 @@
-import { addCar, addDrive, addRoad, createRun } from '../services/testing/factories';
-import { startPhone } from '../services/testing/testPhone';
+import { addCar, addDrive, addRoad, createRun } from '../../dev/testing/factories';
+import { startPhone } from '../../dev/testing/testPhone';
 
 async function startOfflinePhone() {
   const phone = await startPhone();

@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { createFakeDevice } from '../../dev/fakes/createFakeDevice';
-import { launchApp } from '../services/testing/testPhone';
+import { launchApp } from '../../dev/testing/testPhone';
 import { type Database, getDatabase } from './database';
 
 /*

@@ -1,7 +1,7 @@
 import { io } from 'socket.io-client';
 
-import { publishDrive } from '../../../src/services/social/testing/community';
-import { startSecondPhone } from '../../../src/services/testing/testPhone';
+import { publishDrive } from '../../testing/community';
+import { startSecondPhone } from '../../testing/testPhone';
 import { startInMemoryServer } from '../startInMemoryServer';
 
 test('replays a scripted comment on the first card of the connected user’s feed', async () => {

@@ -4,7 +4,7 @@ import { analyzeDrive } from '../analyzeDrive';
 import { computeDistanceM } from '../geo';
 import { decodePolyline, decodeRoute } from '../polyline';
 import type { LocationFix } from '../samples';
-import { expectBetween } from '../testing/expectBetween';
+import { expectBetween } from '../../../dev/testing/expectBetween';
 import {
   createRecording,
   editFixes,

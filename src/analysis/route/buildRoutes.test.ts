@@ -7,7 +7,7 @@ import { computeDistanceM } from '../geo';
 import { decodeRoute } from '../polyline';
 import { projectOnSegment } from '../roads/segmentDistance';
 import type { Coordinate, Recording } from '../samples';
-import { expectBetween } from '../testing/expectBetween';
+import { expectBetween } from '../../../dev/testing/expectBetween';
 import {
   createRecording,
   followWaypoints,

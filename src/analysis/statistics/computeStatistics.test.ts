@@ -7,7 +7,7 @@ import {
 } from '../../../dev/simulator/scenarios';
 import { analyzeDrive } from '../analyzeDrive';
 import type { Recording } from '../samples';
-import { expectBetween } from '../testing/expectBetween';
+import { expectBetween } from '../../../dev/testing/expectBetween';
 import { editFixes } from '../../../dev/testing/analysisFixtures';
 import { GRAVITY_MS2, KMH_PER_MS, RADIANS_PER_DEGREE } from '../units';
 

@@ -1,7 +1,7 @@
 import { simulateHardStop, simulateManoeuvres } from '../../../dev/simulator/scenarios';
 import { simulateDrive } from '../../../dev/simulator/simulateDrive';
 import { analyzeDrive } from '../analyzeDrive';
-import { expectBetween } from '../testing/expectBetween';
+import { expectBetween } from '../../../dev/testing/expectBetween';
 import { createRecording, listPenalties } from '../../../dev/testing/analysisFixtures';
 import { KMH_PER_MS } from '../units';
 import { buildForcePlot, buildProfile, getForceTrace } from './series';

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { startPhone } from '../../services/testing/testPhone';
-import { pressControl, renderApp } from '../../testing/renderApp';
+import { startPhone } from '../../../dev/testing/testPhone';
+import { pressControl, renderApp } from '../../../dev/testing/renderApp';
 
 test('recovers from a failed render on "Try again"', async () => {
   // React logs the error that the boundary catches.

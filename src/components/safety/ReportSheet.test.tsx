@@ -1,12 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import {
-  type Community,
-  startCommunity,
-  storeComment,
-} from '../../services/social/testing/community';
-import { relaunchPhone } from '../../services/testing/testPhone';
-import { enterText, pressControl, renderApp } from '../../testing/renderApp';
+import { type Community, startCommunity, storeComment } from '../../../dev/testing/community';
+import { relaunchPhone } from '../../../dev/testing/testPhone';
+import { enterText, pressControl, renderApp } from '../../../dev/testing/renderApp';
 
 const NOTE_LABEL = 'Add a note (optional)';
 

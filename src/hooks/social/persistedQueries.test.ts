@@ -3,7 +3,7 @@ import { QueryClient } from '@tanstack/react-query';
 import { InMemoryStorage } from '../../../dev/fakes/InMemoryStorage';
 import type { PostCard } from '../../api/socialTypes';
 import { createEngagementStore } from '../../services/social/engagementStore';
-import { createPostCard } from '../../services/social/testing/factories';
+import { createPostCard } from '../../../dev/testing/socialFactories';
 import type { PagedData } from './pagedData';
 import { persistFeed } from './persistedQueries';
 import { socialKeys } from './socialKeys';

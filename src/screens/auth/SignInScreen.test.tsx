@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { launchApp, startPhone } from '../../services/testing/testPhone';
-import { enterText, pressControl, renderApp } from '../../testing/renderApp';
+import { launchApp, startPhone } from '../../../dev/testing/testPhone';
+import { enterText, pressControl, renderApp } from '../../../dev/testing/renderApp';
 
 const CODE_LABEL = '6-digit code we just sent you';
 

@@ -1,8 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { addCar, addDrive } from '../../services/testing/factories';
-import { editOffline, startPhone, type TestPhone } from '../../services/testing/testPhone';
-import { enterText, pressControl, renderApp } from '../../testing/renderApp';
+import { addCar, addDrive } from '../../../dev/testing/factories';
+import { editOffline, startPhone, type TestPhone } from '../../../dev/testing/testPhone';
+import { enterText, pressControl, renderApp } from '../../../dev/testing/renderApp';
 
 async function openDrive(phone: TestPhone, overrides: Parameters<typeof addDrive>[1] = {}) {
   const driveId = await addDrive(phone.account, overrides);

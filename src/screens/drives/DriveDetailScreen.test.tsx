@@ -8,9 +8,9 @@ import {
 import { analyzeDrive } from '../../analysis/analyzeDrive';
 import type { Recording } from '../../analysis/samples';
 import type { Me } from '../../api/types';
-import { addDrive, PRO_SUBSCRIPTION } from '../../services/testing/factories';
-import { startPhone, startSecondPhone } from '../../services/testing/testPhone';
-import { pressControl, renderApp } from '../../testing/renderApp';
+import { addDrive, PRO_SUBSCRIPTION } from '../../../dev/testing/factories';
+import { startPhone, startSecondPhone } from '../../../dev/testing/testPhone';
+import { pressControl, renderApp } from '../../../dev/testing/renderApp';
 
 async function openDrive(overrides: Parameters<typeof addDrive>[1] = {}, me: Partial<Me> = {}) {
   const phone = await startPhone(me);

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { DRIVE_PAGE_SIZE } from '../../services/drives/driveService';
-import { addDrive, PRO_SUBSCRIPTION } from '../../services/testing/factories';
-import { editOffline, startPhone, type TestPhone } from '../../services/testing/testPhone';
-import { pressControl, renderApp } from '../../testing/renderApp';
+import { addDrive, PRO_SUBSCRIPTION } from '../../../dev/testing/factories';
+import { editOffline, startPhone, type TestPhone } from '../../../dev/testing/testPhone';
+import { pressControl, renderApp } from '../../../dev/testing/renderApp';
 
 /** Adds "Drive 1", the oldest, to "Drive N", on consecutive days. */
 async function addHistory({ account }: TestPhone, driveCount: number) {

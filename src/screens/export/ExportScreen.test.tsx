@@ -1,9 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import JSZip from 'jszip';
 
-import { addDrive, PRO_SUBSCRIPTION } from '../../services/testing/factories';
-import { startPhone, startSecondPhone } from '../../services/testing/testPhone';
-import { pressControl, renderApp } from '../../testing/renderApp';
+import { addDrive, PRO_SUBSCRIPTION } from '../../../dev/testing/factories';
+import { startPhone, startSecondPhone } from '../../../dev/testing/testPhone';
+import { pressControl, renderApp } from '../../../dev/testing/renderApp';
 
 async function startHeldExport() {
   const phone = await startPhone(PRO_SUBSCRIPTION);

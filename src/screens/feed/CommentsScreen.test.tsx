@@ -1,12 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import {
-  type Community,
-  startCommunity,
-  storeComment,
-} from '../../services/social/testing/community';
-import { waitUntil } from '../../services/testing/testPhone';
-import { enterText, pressControl, renderApp } from '../../testing/renderApp';
+import { type Community, startCommunity, storeComment } from '../../../dev/testing/community';
+import { waitUntil } from '../../../dev/testing/testPhone';
+import { enterText, pressControl, renderApp } from '../../../dev/testing/renderApp';
 
 const BLOCKED_TERM = { status: 422, code: 'blocked_term' } as const;
 

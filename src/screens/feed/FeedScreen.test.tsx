@@ -3,9 +3,9 @@ import { RefreshControl } from 'react-native';
 
 import { setLike } from '../../../dev/server/social/engagement';
 import * as iconModule from '../../components/common/Icon';
-import { publishDrive, startCommunity } from '../../services/social/testing/community';
-import { relaunchPhone, startPhone, waitUntil } from '../../services/testing/testPhone';
-import { pressControl, renderApp } from '../../testing/renderApp';
+import { publishDrive, startCommunity } from '../../../dev/testing/community';
+import { relaunchPhone, startPhone, waitUntil } from '../../../dev/testing/testPhone';
+import { pressControl, renderApp } from '../../../dev/testing/renderApp';
 
 const SERVICE_UNAVAILABLE = { status: 503, code: 'service_unavailable' } as const;
 const LATER_START = { startedAt: '2025-06-15T09:00:00.000Z' };

@@ -1,11 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import {
-  publishDrive,
-  startCommunity,
-  storeComment,
-} from '../../services/social/testing/community';
-import { pressControl, renderApp } from '../../testing/renderApp';
+import { publishDrive, startCommunity, storeComment } from '../../../dev/testing/community';
+import { pressControl, renderApp } from '../../../dev/testing/renderApp';
 
 test('shows the numbers that viewers get, and no speed or time', async () => {
   const community = await startCommunity();

@@ -1,8 +1,8 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { addCar } from '../../services/testing/factories';
-import { startPhone, TEST_PHOTO, type TestPhone } from '../../services/testing/testPhone';
-import { enterText, pressControl, renderApp } from '../../testing/renderApp';
+import { addCar } from '../../../dev/testing/factories';
+import { startPhone, TEST_PHOTO, type TestPhone } from '../../../dev/testing/testPhone';
+import { enterText, pressControl, renderApp } from '../../../dev/testing/renderApp';
 
 async function startOfflinePhone(): Promise<TestPhone> {
   const phone = await startPhone();

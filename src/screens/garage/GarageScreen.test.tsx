@@ -1,8 +1,8 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { addCar, addDrive, PRO_SUBSCRIPTION } from '../../services/testing/factories';
-import { editOffline, pickTestPhoto, startPhone } from '../../services/testing/testPhone';
-import { pressControl, renderApp } from '../../testing/renderApp';
+import { addCar, addDrive, PRO_SUBSCRIPTION } from '../../../dev/testing/factories';
+import { editOffline, pickTestPhoto, startPhone } from '../../../dev/testing/testPhone';
+import { pressControl, renderApp } from '../../../dev/testing/renderApp';
 
 const GOLF = { make: 'Volkswagen', model: 'Golf' };
 

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { createGpxFile, createGpxText } from '../../../dev/testing/createGpxText';
-import { startPhone } from '../../services/testing/testPhone';
-import { pressControl, renderApp } from '../../testing/renderApp';
+import { startPhone } from '../../../dev/testing/testPhone';
+import { pressControl, renderApp } from '../../../dev/testing/renderApp';
 
 it('shows a result for each picked file', async () => {
   const phone = await startPhone();

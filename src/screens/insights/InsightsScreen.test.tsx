@@ -1,9 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { DriveSummary } from '../../analysis/types';
-import { addDrive } from '../../services/testing/factories';
-import { startPhone } from '../../services/testing/testPhone';
-import { renderApp } from '../../testing/renderApp';
+import { addDrive } from '../../../dev/testing/factories';
+import { startPhone } from '../../../dev/testing/testPhone';
+import { renderApp } from '../../../dev/testing/renderApp';
 
 const WEEK_MS = 7 * 24 * 3600 * 1000;
 

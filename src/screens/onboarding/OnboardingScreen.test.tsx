@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { relaunchPhone, startPhone } from '../../services/testing/testPhone';
-import { enterText, pressControl, renderApp } from '../../testing/renderApp';
+import { relaunchPhone, startPhone } from '../../../dev/testing/testPhone';
+import { enterText, pressControl, renderApp } from '../../../dev/testing/renderApp';
 
 const STEP_TITLES = ['Pick a nickname', 'Who sees your drives?', 'Allow location', 'Add your car'];
 

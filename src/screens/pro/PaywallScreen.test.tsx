@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { PRO_SUBSCRIPTION } from '../../services/testing/factories';
-import { relaunchPhone, startPhone } from '../../services/testing/testPhone';
-import { pressControl, renderApp } from '../../testing/renderApp';
+import { PRO_SUBSCRIPTION } from '../../../dev/testing/factories';
+import { relaunchPhone, startPhone } from '../../../dev/testing/testPhone';
+import { pressControl, renderApp } from '../../../dev/testing/renderApp';
 
 const START_TRIAL = 'Start 7-day free trial';
 

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { blockUser } from '../../api/safety';
-import { startPhone } from '../../services/testing/testPhone';
-import { pressControl, renderApp } from '../../testing/renderApp';
+import { startPhone } from '../../../dev/testing/testPhone';
+import { pressControl, renderApp } from '../../../dev/testing/renderApp';
 
 async function openWithBlockedUser() {
   const phone = await startPhone();

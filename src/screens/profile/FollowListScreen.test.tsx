@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { addFollow } from '../../../dev/server/social/users';
-import { startCommunity } from '../../services/social/testing/community';
-import { pressControl, renderApp } from '../../testing/renderApp';
+import { startCommunity } from '../../../dev/testing/community';
+import { pressControl, renderApp } from '../../../dev/testing/renderApp';
 
 test('switches from followers to followed users', async () => {
   const community = await startCommunity();

@@ -1,9 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { publishDrive, startCommunity } from '../../services/social/testing/community';
-import { addCar, addDrive } from '../../services/testing/factories';
-import { relaunchPhone, startPhone } from '../../services/testing/testPhone';
-import { enterText, pressControl, renderApp } from '../../testing/renderApp';
+import { publishDrive, startCommunity } from '../../../dev/testing/community';
+import { addCar, addDrive } from '../../../dev/testing/factories';
+import { relaunchPhone, startPhone } from '../../../dev/testing/testPhone';
+import { enterText, pressControl, renderApp } from '../../../dev/testing/renderApp';
 
 const PHOTO = { bytes: new Uint8Array([1, 2, 3]), size: { width: 1, height: 1 } };
 

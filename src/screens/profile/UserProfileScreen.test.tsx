@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { publishDrive, startCommunity } from '../../services/social/testing/community';
-import { addCar, PRO_SUBSCRIPTION } from '../../services/testing/factories';
-import { startPhone } from '../../services/testing/testPhone';
-import { pressControl, renderApp } from '../../testing/renderApp';
+import { publishDrive, startCommunity } from '../../../dev/testing/community';
+import { addCar, PRO_SUBSCRIPTION } from '../../../dev/testing/factories';
+import { startPhone } from '../../../dev/testing/testPhone';
+import { pressControl, renderApp } from '../../../dev/testing/renderApp';
 
 test('shows a followed user’s counts and drives', async () => {
   const community = await startCommunity({ summary: { distanceM: 72_400 } });

@@ -7,9 +7,9 @@ import {
   START_TIME_MS,
   startIdlePhone,
 } from '../../../dev/testing/recordingFixtures';
-import { addCar, addDrive, PRO_SUBSCRIPTION } from '../../services/testing/factories';
-import { startPhone } from '../../services/testing/testPhone';
-import { pressControl, renderApp } from '../../testing/renderApp';
+import { addCar, addDrive, PRO_SUBSCRIPTION } from '../../../dev/testing/factories';
+import { startPhone } from '../../../dev/testing/testPhone';
+import { pressControl, renderApp } from '../../../dev/testing/renderApp';
 
 async function openRecord(location: Partial<FakeLocationState> = {}) {
   const phone = await startIdlePhone();

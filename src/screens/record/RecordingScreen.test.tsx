@@ -12,8 +12,8 @@ import {
   startIdlePhone,
   startRecordingPhone,
 } from '../../../dev/testing/recordingFixtures';
-import type { TestPhone } from '../../services/testing/testPhone';
-import { pressControl, renderApp } from '../../testing/renderApp';
+import type { TestPhone } from '../../../dev/testing/testPhone';
+import { pressControl, renderApp } from '../../../dev/testing/renderApp';
 
 const findStopButton = () => screen.findByRole('button', { name: 'Stop recording' });
 

@@ -8,9 +8,9 @@ import {
 } from '../../../dev/testing/analysisFixtures';
 import { addRecording, addSmoothDrive } from '../../../dev/testing/roadFixtures';
 import type { Recording } from '../../analysis/samples';
-import { PRO_SUBSCRIPTION } from '../../services/testing/factories';
-import { startPhone, startSecondPhone } from '../../services/testing/testPhone';
-import { enterText, pressControl, renderApp } from '../../testing/renderApp';
+import { PRO_SUBSCRIPTION } from '../../../dev/testing/factories';
+import { startPhone, startSecondPhone } from '../../../dev/testing/testPhone';
+import { enterText, pressControl, renderApp } from '../../../dev/testing/renderApp';
 
 /** 5 km due east. With no bends, its first 2 km are preselected. */
 const STRAIGHT_DRIVE = followWaypoints([

@@ -1,9 +1,9 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { addRoadFromDrive, addRoughDrive, addSmoothDrive } from '../../../dev/testing/roadFixtures';
-import { createRun, PRO_SUBSCRIPTION } from '../../services/testing/factories';
-import { startPhone, startSecondPhone, type TestPhone } from '../../services/testing/testPhone';
-import { enterText, pressControl, renderApp } from '../../testing/renderApp';
+import { createRun, PRO_SUBSCRIPTION } from '../../../dev/testing/factories';
+import { startPhone, startSecondPhone, type TestPhone } from '../../../dev/testing/testPhone';
+import { enterText, pressControl, renderApp } from '../../../dev/testing/renderApp';
 
 /** The road has a smooth run on 1 June and a rougher one on 2 June. */
 async function startPhoneWithRoad() {

@@ -1,8 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { addDrive } from '../../services/testing/factories';
-import { startPhone } from '../../services/testing/testPhone';
-import { pressControl, renderApp } from '../../testing/renderApp';
+import { addDrive } from '../../../dev/testing/factories';
+import { startPhone } from '../../../dev/testing/testPhone';
+import { pressControl, renderApp } from '../../../dev/testing/renderApp';
 
 async function openSettings() {
   const phone = await startPhone();

@@ -2,9 +2,9 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { addComment, setLike } from '../../../dev/server/social/engagement';
 import { addFollow, getFollowStatus } from '../../../dev/server/social/users';
-import { publishDrive, startCommunity } from '../../services/social/testing/community';
-import { startPhone, waitUntil } from '../../services/testing/testPhone';
-import { pressControl, renderApp } from '../../testing/renderApp';
+import { publishDrive, startCommunity } from '../../../dev/testing/community';
+import { startPhone, waitUntil } from '../../../dev/testing/testPhone';
+import { pressControl, renderApp } from '../../../dev/testing/renderApp';
 
 async function startWithRequest() {
   const phone = await startPhone();

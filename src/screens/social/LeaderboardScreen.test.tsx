@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { publishDrive, startCommunity } from '../../services/social/testing/community';
-import { startPhone } from '../../services/testing/testPhone';
-import { pressControl, renderApp } from '../../testing/renderApp';
+import { publishDrive, startCommunity } from '../../../dev/testing/community';
+import { startPhone } from '../../../dev/testing/testPhone';
+import { pressControl, renderApp } from '../../../dev/testing/renderApp';
 
 /** The sample drives are from Saturday 14 June 2025. */
 const SUNDAY_MS = Date.parse('2025-06-15T12:00:00Z');

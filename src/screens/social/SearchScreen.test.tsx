@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { startCommunity } from '../../services/social/testing/community';
-import { enterText, pressControl, renderApp } from '../../testing/renderApp';
+import { startCommunity } from '../../../dev/testing/community';
+import { enterText, pressControl, renderApp } from '../../../dev/testing/renderApp';
 
 async function searchFor(text: string) {
   const community = await startCommunity();

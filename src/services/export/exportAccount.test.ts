@@ -1,14 +1,14 @@
 import JSZip from 'jszip';
 
-import { parseGpxIndependently } from '../../analysis/testing/parseGpxIndependently';
-import { addCar, addDrive, addRoad, PRO_SUBSCRIPTION } from '../testing/factories';
+import { parseGpxIndependently } from '../../../dev/testing/parseGpxIndependently';
+import { addCar, addDrive, addRoad, PRO_SUBSCRIPTION } from '../../../dev/testing/factories';
 import {
   pickTestPhoto,
   startPhone,
   startSecondPhone,
   TEST_PHOTO,
   type TestPhone,
-} from '../testing/testPhone';
+} from '../../../dev/testing/testPhone';
 import { exportAccount } from './exportAccount';
 import type { ExportOptions, ExportProgress } from './exportContext';
 

@@ -1,5 +1,5 @@
 import type { PickedDocument } from '../../platform/files';
-import { startPhone, startSecondPhone, type TestPhone } from '../testing/testPhone';
+import { startPhone, startSecondPhone, type TestPhone } from '../../../dev/testing/testPhone';
 import { importGpxFile } from './importGpxFile';
 import { createGpxFile, createGpxText } from '../../../dev/testing/createGpxText';
 

@@ -6,7 +6,7 @@ import {
   startPhone,
   type TestPhone,
   waitUntil,
-} from '../testing/testPhone';
+} from '../../../dev/testing/testPhone';
 
 const REFUSAL = new ApiError('not_found', 'Not found', 404);
 const SERVER_ERROR = new ApiError('service_unavailable', 'Unavailable', 503);

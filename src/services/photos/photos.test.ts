@@ -1,4 +1,4 @@
-import { addCar } from '../testing/factories';
+import { addCar } from '../../../dev/testing/factories';
 import {
   editOffline,
   pickTestPhoto,
@@ -9,7 +9,7 @@ import {
   TEST_PHOTO,
   type TestPhone,
   waitUntil,
-} from '../testing/testPhone';
+} from '../../../dev/testing/testPhone';
 
 async function setCarPhoto(phone: TestPhone, carId: string): Promise<void> {
   await phone.account.carPhotos.setPhoto(carId, await pickTestPhoto(phone));

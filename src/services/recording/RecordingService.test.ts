@@ -2,8 +2,8 @@ import { replayRecording } from '../../../dev/fakes/replayRecording';
 import { simulateCruise, simulateHardStop } from '../../../dev/simulator/scenarios';
 import { simulateDrive } from '../../../dev/simulator/simulateDrive';
 import { analyzeDrive } from '../../analysis/analyzeDrive';
-import { addCar } from '../testing/factories';
-import { waitUntil } from '../testing/testPhone';
+import { addCar } from '../../../dev/testing/factories';
+import { waitUntil } from '../../../dev/testing/testPhone';
 import {
   countRows,
   createFixes,

@@ -3,7 +3,7 @@ import { replayRecording } from '../../../dev/fakes/replayRecording';
 import { simulateCruise, simulateHardStop } from '../../../dev/simulator/scenarios';
 import { simulateDrive } from '../../../dev/simulator/simulateDrive';
 import { createMotionColumns } from '../../analysis/samples';
-import type { TestPhone } from '../testing/testPhone';
+import type { TestPhone } from '../../../dev/testing/testPhone';
 import { isSignalLost } from './SampleCollector';
 import {
   countRows,

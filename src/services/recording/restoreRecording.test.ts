@@ -1,7 +1,7 @@
 import { relaunchFakeDevice } from '../../../dev/fakes/createFakeDevice';
 import { simulateCruise } from '../../../dev/simulator/scenarios';
 import { createMotionColumns } from '../../analysis/samples';
-import { launchApp, waitUntil, type TestApp } from '../testing/testPhone';
+import { launchApp, waitUntil, type TestApp } from '../../../dev/testing/testPhone';
 import {
   countRows,
   createFixes,

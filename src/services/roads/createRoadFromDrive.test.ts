@@ -1,6 +1,6 @@
 import { addRoadFromDrive, addSmoothDrive, ROAD_RANGE } from '../../../dev/testing/roadFixtures';
-import { PRO_SUBSCRIPTION } from '../testing/factories';
-import { startPhone } from '../testing/testPhone';
+import { PRO_SUBSCRIPTION } from '../../../dev/testing/factories';
+import { startPhone } from '../../../dev/testing/testPhone';
 import { createRoadFromDrive } from './createRoadFromDrive';
 
 it('stores the source drive as the first run', async () => {

@@ -5,7 +5,7 @@ import {
   addSmoothDrive,
   DISTANT_ORIGIN,
 } from '../../../dev/testing/roadFixtures';
-import { PRO_SUBSCRIPTION } from '../testing/factories';
+import { PRO_SUBSCRIPTION } from '../../../dev/testing/factories';
 import {
   reconnect,
   relaunchPhone,
@@ -13,7 +13,7 @@ import {
   startSecondPhone,
   type TestPhone,
   waitUntil,
-} from '../testing/testPhone';
+} from '../../../dev/testing/testPhone';
 
 const SERVER_FAILURE = { status: 503, code: 'service_unavailable' } as const;
 

@@ -1,5 +1,5 @@
 import type { RoadRun } from '../../models/road';
-import { createRun } from '../testing/factories';
+import { createRun } from '../../../dev/testing/factories';
 import { compareWithEarlierRuns, rankRuns } from './runRanking';
 
 function createRunOnDay(day: number, flowScore: number | null, fields?: Partial<RoadRun>): RoadRun {

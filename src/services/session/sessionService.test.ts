@@ -1,5 +1,5 @@
 import { createFakeDevice } from '../../../dev/fakes/createFakeDevice';
-import { addCar, addDrive } from '../testing/factories';
+import { addCar, addDrive } from '../../../dev/testing/factories';
 import {
   editOffline,
   launchApp,
@@ -9,7 +9,7 @@ import {
   startPhone,
   type TestApp,
   waitUntil,
-} from '../testing/testPhone';
+} from '../../../dev/testing/testPhone';
 
 const getSession = ({ services }: TestApp) => services.session.store.getState();
 const waitUntilSignedOut = (app: TestApp) =>

@@ -1,4 +1,4 @@
-import { addCar, addDrive, addRoad } from '../testing/factories';
+import { addCar, addDrive, addRoad } from '../../../dev/testing/factories';
 import {
   editOffline,
   pickTestPhoto,
@@ -9,7 +9,7 @@ import {
   type TestApp,
   type TestPhone,
   waitUntil,
-} from '../testing/testPhone';
+} from '../../../dev/testing/testPhone';
 
 const NO_DATA = { tablesWithRows: [], files: [], keys: [], secureKeys: [] };
 

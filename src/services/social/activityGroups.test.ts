@@ -1,7 +1,7 @@
 import { FakeClock } from '../../../dev/fakes/FakeClock';
 import type { Activity } from '../../api/socialTypes';
 import { findLatestTimestamp, groupActivities } from './activityGroups';
-import { createUser } from './testing/factories';
+import { createUser } from '../../../dev/testing/socialFactories';
 
 // Wednesday 27 August 2025. In Brisbane the week began on Sunday at 14:00 UTC.
 const clock = new FakeClock('Australia/Brisbane', Date.parse('2025-08-27T02:00:00Z'));

@@ -1,7 +1,7 @@
 import { removeComment } from '../../../dev/server/social/engagement';
 import { getPost } from '../../api/posts';
-import { reconnect } from '../testing/testPhone';
-import { type Community, startCommunity, storeComment } from './testing/community';
+import { reconnect } from '../../../dev/testing/testPhone';
+import { type Community, startCommunity, storeComment } from '../../../dev/testing/community';
 
 function listStoredBodies({ server }: Community) {
   return server.state.social.comments.map(({ body }) => body);

@@ -1,5 +1,5 @@
 import { buildCommentThread, countRemainingCharacters } from './commentThread';
-import { createComment, createUser } from './testing/factories';
+import { createComment, createUser } from '../../../dev/testing/socialFactories';
 
 type Sources = Parameters<typeof buildCommentThread>[0];
 

@@ -1,5 +1,5 @@
 import { createEngagementStore, selectConfirmedEngagement } from './engagementStore';
-import { createComment, createPostCard } from './testing/factories';
+import { createComment, createPostCard } from '../../../dev/testing/socialFactories';
 
 const post = createPostCard({ likeCount: 3, commentCount: 1 });
 

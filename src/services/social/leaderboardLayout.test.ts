@@ -1,6 +1,6 @@
 import type { LeaderboardEntry } from '../../api/socialTypes';
 import { layOutLeaderboard } from './leaderboardLayout';
-import { createUser } from './testing/factories';
+import { createUser } from '../../../dev/testing/socialFactories';
 
 function createEntry(rank: number, driveCount = 1): LeaderboardEntry {
   const totals = { driveCount, distanceKm: driveCount * 10, avgScore: driveCount > 0 ? 90 : null };

@@ -1,6 +1,11 @@
 import { getPost } from '../../api/posts';
-import { reconnect, relaunchPhone, type TestPhone, waitUntil } from '../testing/testPhone';
-import { type Community, startCommunity } from './testing/community';
+import {
+  reconnect,
+  relaunchPhone,
+  type TestPhone,
+  waitUntil,
+} from '../../../dev/testing/testPhone';
+import { type Community, startCommunity } from '../../../dev/testing/community';
 
 const SERVICE_UNAVAILABLE = { status: 503, code: 'service_unavailable' } as const;
 const NOT_FOUND = { status: 404, code: 'not_found' } as const;

@@ -1,6 +1,6 @@
 import { setLike } from '../../../dev/server/social/engagement';
-import { waitUntil } from '../testing/testPhone';
-import { type Community, startCommunity, storeComment } from './testing/community';
+import { waitUntil } from '../../../dev/testing/testPhone';
+import { type Community, startCommunity, storeComment } from '../../../dev/testing/community';
 
 function subscribe({ account }: Community) {
   const listener = { onReconnect: jest.fn(), onInteraction: jest.fn() };

@@ -1,5 +1,5 @@
 import type { DriveFields } from '../../models/drive';
-import { addCar, addDrive, addRoad } from '../testing/factories';
+import { addCar, addDrive, addRoad } from '../../../dev/testing/factories';
 import {
   editOffline,
   reconnect,
@@ -8,7 +8,7 @@ import {
   startSecondPhone,
   type TestPhone,
   waitUntil,
-} from '../testing/testPhone';
+} from '../../../dev/testing/testPhone';
 
 async function startPhonesWithDrive(fields: Partial<DriveFields> = {}) {
   const first = await startPhone();

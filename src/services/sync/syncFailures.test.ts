@@ -1,8 +1,14 @@
 import { readdirSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { addCar, addDrive, addRoad, PRO_SUBSCRIPTION } from '../testing/factories';
-import { editOffline, pickTestPhoto, reconnect, startPhone, waitUntil } from '../testing/testPhone';
+import { addCar, addDrive, addRoad, PRO_SUBSCRIPTION } from '../../../dev/testing/factories';
+import {
+  editOffline,
+  pickTestPhoto,
+  reconnect,
+  startPhone,
+  waitUntil,
+} from '../../../dev/testing/testPhone';
 
 const BLOCKED_TITLE = { status: 422, code: 'blocked_term', fields: { title: 'Blocked.' } } as const;
 const TOO_LARGE = { status: 413, code: 'payload_too_large' } as const;

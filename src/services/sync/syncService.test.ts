@@ -1,4 +1,4 @@
-import { addCar, addDrive, addRoad, getSampleAnalysis } from '../testing/factories';
+import { addCar, addDrive, addRoad, getSampleAnalysis } from '../../../dev/testing/factories';
 import {
   editOffline,
   reconnect,
@@ -6,7 +6,7 @@ import {
   startPhone,
   startSecondPhone,
   waitUntil,
-} from '../testing/testPhone';
+} from '../../../dev/testing/testPhone';
 
 describe('uploading', () => {
   it('sends a saved drive with its moments and track without being asked', async () => {

@@ -1,9 +1,9 @@
 import { render, screen, userEvent } from '@testing-library/react-native';
 
-import { FakeMap } from '../../dev/fakes/map/FakeMap';
-import { AppRoot } from '../AppRoot';
-import type { AppRoutes, TabRoutes } from '../navigation/routes';
-import type { TestApp } from '../services/testing/testPhone';
+import { FakeMap } from '../fakes/map/FakeMap';
+import { AppRoot } from '../../src/AppRoot';
+import type { AppRoutes, TabRoutes } from '../../src/navigation/routes';
+import type { TestApp } from './testPhone';
 
 function createInitialState(name: keyof AppRoutes | keyof TabRoutes, params?: object) {
   return name.endsWith('Tab')

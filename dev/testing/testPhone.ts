@@ -1,13 +1,9 @@
-import {
-  createFakeDevice,
-  type FakeDevice,
-  relaunchFakeDevice,
-} from '../../../dev/fakes/createFakeDevice';
-import { type InMemoryServer, startInMemoryServer } from '../../../dev/server/startInMemoryServer';
-import type { StoredUser } from '../../../dev/server/state';
-import type { Me } from '../../api/types';
-import type { AccountServices } from '../account/createAccountServices';
-import { type AppServices, createAppServices } from '../createAppServices';
+import { createFakeDevice, type FakeDevice, relaunchFakeDevice } from '../fakes/createFakeDevice';
+import { type InMemoryServer, startInMemoryServer } from '../server/startInMemoryServer';
+import type { StoredUser } from '../server/state';
+import type { Me } from '../../src/api/types';
+import type { AccountServices } from '../../src/services/account/createAccountServices';
+import { type AppServices, createAppServices } from '../../src/services/createAppServices';
 
 export interface TestApp {
   device: FakeDevice;

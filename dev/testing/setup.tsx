@@ -2,7 +2,7 @@ import { configure } from '@testing-library/react-native';
 import { format } from 'node:util';
 import { setUpTests } from 'react-native-reanimated';
 
-import '../i18n';
+import '../../src/i18n';
 
 setUpTests();
 configure({ asyncUtilTimeout: 15_000 });

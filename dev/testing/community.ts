@@ -1,11 +1,11 @@
-import { addComment } from '../../../../dev/server/social/engagement';
-import { addFollow } from '../../../../dev/server/social/users';
-import type { StoredUser } from '../../../../dev/server/state';
-import { getPost } from '../../../api/posts';
-import type { PostCard } from '../../../api/socialTypes';
-import type { Me } from '../../../api/types';
-import { addDrive } from '../../testing/factories';
-import { startPhone, startSecondPhone, type TestPhone } from '../../testing/testPhone';
+import { addComment } from '../server/social/engagement';
+import { addFollow } from '../server/social/users';
+import type { StoredUser } from '../server/state';
+import { getPost } from '../../src/api/posts';
+import type { PostCard } from '../../src/api/socialTypes';
+import type { Me } from '../../src/api/types';
+import { addDrive } from './factories';
+import { startPhone, startSecondPhone, type TestPhone } from './testPhone';
 
 type DriveOverrides = Parameters<typeof addDrive>[1];
 

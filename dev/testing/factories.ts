@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
-import { simulateHardStop } from '../../../dev/simulator/scenarios';
-import { analyzeDrive } from '../../analysis/analyzeDrive';
-import type { DriveAnalysis, DriveSummary } from '../../analysis/types';
-import type { Me } from '../../api/types';
-import type { CarFields } from '../../models/car';
-import type { RoadRun } from '../../models/road';
-import type { AccountServices } from '../account/createAccountServices';
-import type { NewDrive } from '../drives/driveService';
+import { simulateHardStop } from '../simulator/scenarios';
+import { analyzeDrive } from '../../src/analysis/analyzeDrive';
+import type { DriveAnalysis, DriveSummary } from '../../src/analysis/types';
+import type { Me } from '../../src/api/types';
+import type { CarFields } from '../../src/models/car';
+import type { RoadRun } from '../../src/models/road';
+import type { AccountServices } from '../../src/services/account/createAccountServices';
+import type { NewDrive } from '../../src/services/drives/driveService';
 
 export const PRO_SUBSCRIPTION = {
   tier: 'pro',

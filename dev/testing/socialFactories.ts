@@ -1,4 +1,4 @@
-import type { Comment, PostCard, UserSummary } from '../../../api/socialTypes';
+import type { Comment, PostCard, UserSummary } from '../../src/api/socialTypes';
 
 export function createUser(nickname: string): UserSummary {
   return { id: `id-${nickname}`, nickname, avatarUrl: null };
