@@ -11,6 +11,7 @@ import { ImportScreen } from '../screens/import/ImportScreen';
 import { ChangeNicknameScreen } from '../screens/profile/ChangeNicknameScreen';
 import { NewRoadScreen } from '../screens/roads/NewRoadScreen';
 import { RoadDrivePickerScreen } from '../screens/roads/RoadDrivePickerScreen';
+import { ShareCardScreen } from '../screens/shareCard/ShareCardScreen';
 import { Stack } from './stack';
 
 /** Registered in the root stack only, so they cover the tab bar. */
@@ -50,6 +51,12 @@ export const rootScreens = (
     <Stack.Screen name="ChangeNickname" component={ChangeNicknameScreen} />
     <Stack.Screen name="Comments" component={CommentsScreen} />
     <Stack.Screen name="Post" component={PostScreen} />
+    {/* A back swipe from anywhere would compete with dragging the photo. */}
+    <Stack.Screen
+      name="ShareCard"
+      component={ShareCardScreen}
+      options={{ animation: 'slide_from_bottom', fullScreenGestureEnabled: false }}
+    />
     <Stack.Screen name="Export" component={ExportScreen} />
     <Stack.Screen name="Import" component={ImportScreen} />
     <Stack.Screen

@@ -16,6 +16,7 @@ import { dataExport } from './dataExport';
 import { gpxImport } from './gpxImport';
 import { roads } from './roads';
 import { record } from './record';
+import { shareCard } from './shareCard';
 
 export const en = {
   common,
@@ -33,6 +34,7 @@ export const en = {
   pro,
   settings,
   record,
+  shareCard,
   roads,
   dataExport,
   gpxImport,
