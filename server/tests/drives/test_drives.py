@@ -1,5 +1,5 @@
 from datetime import timedelta
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 import pytest
 from werkzeug.test import TestResponse
@@ -68,7 +68,7 @@ def test_blank_title_is_stored_as_no_title() -> None:
         ("endedAt", "2025-05-01T00:00:00Z", "endedAt"),
         ("polyline", ["not a polyline"], "polyline.0"),
         ("thumbnailPolyline", ["?" * 5000], "thumbnailPolyline"),
-        ("moments", [build_moment(lat=91)], "moments.0.lat"),
+        ("moments", [build_moment(id=str(UUID(int=1)), lat=91)], "moments.0.lat"),
     ],
     ids=lambda value: ascii(value)[:24],
 )
