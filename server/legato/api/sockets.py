@@ -86,6 +86,7 @@ def sweep_forever(create_app_context: Callable[[], AppContext]) -> None:
 def close_unauthorized_sockets() -> None:
     """Close this instance's sockets whose token, session or account is no longer valid."""
     server: Server = socketio.server  # type: ignore[attr-defined]
+    # For the room None, this leaves out sockets whose `on_connect` has yet to register them.
     participants = server.manager.get_participants(NAMESPACE, None)
     socket_ids = [socket_id for socket_id, _ in participants]
     if not socket_ids:

@@ -10,6 +10,7 @@ from legato.core.clock import get_utc_now
 from legato.core.extensions import db
 from legato.core.transactions import commit_transaction
 from legato.models.socket_connection import SocketConnection
+from legato.services.social import socket_connections
 from legato.services.social.content_hiding import set_comment_hidden
 from tests.cluster.processes import wait_until
 from tests.social.conftest import OpenSocket
@@ -162,6 +163,20 @@ def test_sweep_runs_in_the_background(owner: Account, open_socket: OpenSocket) -
     expire_token(owner)
 
     wait_until(lambda: not socket.is_connected, "closing of the socket")
+
+
+def test_sweep_spares_a_socket_that_is_still_connecting(
+    owner: Account, open_socket: OpenSocket, monkeypatch: pytest.MonkeyPatch
+) -> None:
+    register_connection = socket_connections.register_connection
+
+    def sweep_and_register(socket_id: str, access_token: str) -> None:
+        close_unauthorized_sockets()
+        register_connection(socket_id, access_token)
+
+    monkeypatch.setattr(socket_connections, "register_connection", sweep_and_register)
+
+    assert open_socket(owner).is_connected
 
 
 def test_closing_a_socket_deletes_its_row(owner: Account, open_socket: OpenSocket) -> None:

@@ -1,10 +1,12 @@
 """Socket events. Recipients are chosen after the commit, by the same predicate as a read."""
 
 from enum import StrEnum
+from functools import partial
 from uuid import UUID
 
 from sqlalchemy import select, union
 
+from legato.core.concurrency import is_gevent_active
 from legato.core.extensions import db, socketio
 from legato.core.transactions import run_after_commit
 from legato.models.drive import Drive
@@ -57,11 +59,20 @@ def emit_after_commit(name: EventName, payload: Schema, *, drive_id: UUID, actor
             SELECT_RECIPIENTS, target_drive_id=drive_id, target_user_id=actor_id
         )
         socket_ids = list(result.scalars())
-        # Returns the connection to the pool before a publish to Redis, which can be slow.
+        # Otherwise the request would end with a rollback, which discards prepared statements.
         db.session.commit()
         # Socket.IO broadcasts to everyone when the list is empty.
         if socket_ids:
-            data = payload.model_dump(mode="json")
-            socketio.emit(name.value, data, to=socket_ids)  # type: ignore[arg-type]
+            send_event(name, payload, socket_ids)
 
     run_after_commit(emit_event)
+
+
+def send_event(name: EventName, payload: Schema, socket_ids: list[str]) -> None:
+    """On gevent the response waits neither for the fan-out nor for a slow Redis."""
+    data = payload.model_dump(mode="json")
+    emit = partial(socketio.emit, name.value, data, to=socket_ids)  # type: ignore[arg-type]
+    if is_gevent_active():
+        socketio.start_background_task(emit)
+    else:
+        emit()
