@@ -21,11 +21,11 @@
 <h2>What other people see</h2>
 <ul>
   <li>Anyone signed in can find your nickname and avatar. Your profile is private until you make it public.</li>
-  <li>People in a drive’s audience see its title, start time, route, car, score, corners, climb, twist index, distance in whole kilometres, likes and comments.</li>
+  <li>People in a drive’s audience see its title, start time and time zone, route, car, score, corners, climb, twist index, distance in whole kilometres, likes and comments, and whether it was imported.</li>
   <li>The start and end of the route are hidden unless you turn on “Show start and end” for that drive.</li>
   <li>Your speeds, durations, marked moments, saved roads and email address are never shown to other users.</li>
   <li>People who can open your profile see your cars, follow lists and the totals of the drives they may see. Leaderboards show your totals to people you follow who follow you back.</li>
-  <li>Your comments are visible to everyone who can see that drive, and its owner sees your likes.</li>
+  <li>Your comments are visible to everyone who can see that drive. Its owner sees your likes, and live updates tell the others who can see it which account liked it.</li>
   <li>A photo has a secret address. Someone who could see the photo can pass that address on.</li>
 </ul>
 <p>Moderators see reports, who sent them, reported or hidden content and your account’s status. Their pages show no routes. The person you report isn’t told who reported them.</p>
