@@ -18,7 +18,13 @@ function DriveRoadRow({ road, run, lapCount, comparison }: DriveRoad): ReactNode
   const { t } = useTranslation();
   const navigation = useNavigation();
   const polyline = useMemo(() => [road.polyline], [road.polyline]);
-  const { kind, ...scores } = comparison;
+  const comparisonText =
+    'differencePoints' in comparison
+      ? t(`roads.drive.comparison.${comparison.kind}`, {
+          differencePoints: comparison.differencePoints,
+          earlierBestScore: comparison.earlierBestScore,
+        })
+      : t(`roads.drive.comparison.${comparison.kind}`);
 
   return (
     <PressableScale
@@ -30,8 +36,8 @@ function DriveRoadRow({ road, run, lapCount, comparison }: DriveRoad): ReactNode
         <AppText variant="strong" numberOfLines={2}>
           {road.name}
         </AppText>
-        <AppText variant="caption" color={kind === 'better' ? 'green' : 'mutedText'}>
-          {t(`roads.drive.comparison.${kind}`, scores)}
+        <AppText variant="caption" color={comparison.kind === 'better' ? 'green' : 'mutedText'}>
+          {comparisonText}
         </AppText>
         {lapCount > 1 && (
           <AppText variant="caption">{t('roads.drive.bestOfLaps', { count: lapCount })}</AppText>

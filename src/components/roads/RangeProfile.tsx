@@ -14,22 +14,24 @@ interface RangeProfileProps {
   range: DistanceRange;
   width: number;
   height: number;
+  /** The margin for a handle at each side. The profile continues level through it. */
+  inset: number;
 }
 
 /** The drive's elevation, highlighted within `range`. GPS gaps are red. */
-export function RangeProfile({ track, range, width, height }: RangeProfileProps): ReactNode {
+export function RangeProfile({ track, range, width, height, inset }: RangeProfileProps): ReactNode {
   const { colors } = useTheme();
   const clipId = useId();
 
   const { scaleX, areaPath } = useMemo(() => {
     const { elevation, distanceRangeM } = createProfileSeries(track, 'metric');
-    const scaleDistance = createScale(distanceRangeM, 0, width);
+    const scaleDistance = createScale(distanceRangeM, inset, width - inset);
     const scaleY = createScale(elevation.yRange, height, TOP_MARGIN);
     const points = elevation.points.map(({ x, y }) => ({ x: scaleDistance(x), y: scaleY(y) }));
     // A track with no altitude is drawn level.
-    const outline = points.length > 1 ? createSvgPath(points) : `M0 ${height / 2}H${width}`;
-    return { scaleX: scaleDistance, areaPath: `${outline}V${height}H0Z` };
-  }, [track, width, height]);
+    const outline = createSvgPath([{ x: 0, y: points.at(0)?.y ?? height / 2 }, ...points]);
+    return { scaleX: scaleDistance, areaPath: `${outline}H${width}V${height}H0Z` };
+  }, [track, width, height, inset]);
 
   function getRectangle(startM: number, endM: number) {
     return { x: scaleX(startM), width: Math.max(2, scaleX(endM) - scaleX(startM)), height };

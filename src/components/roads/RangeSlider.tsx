@@ -34,8 +34,7 @@ export function RangeSlider({ track, range, onMove }: RangeSliderProps): ReactNo
   const [size, handleLayout] = useLayoutSize();
   const [drag, setDrag] = useState<{ bound: RangeBound; originM: number } | null>(null);
   const trackLengthM = getTrackLengthM(track);
-  const profileWidth = Math.max(1, size.width - 2 * HANDLE_WIDTH);
-  const metresPerPoint = trackLengthM / profileWidth;
+  const metresPerPoint = trackLengthM / Math.max(1, size.width - 2 * HANDLE_WIDTH);
 
   const pan = Gesture.Pan()
     .runOnJS(true)
@@ -55,7 +54,13 @@ export function RangeSlider({ track, range, onMove }: RangeSliderProps): ReactNo
     <GestureDetector gesture={pan} touchAction="pan-y">
       <View onLayout={handleLayout} collapsable={false} style={styles.slider}>
         <View style={styles.profile}>
-          <RangeProfile track={track} range={range} width={profileWidth} height={PROFILE_HEIGHT} />
+          <RangeProfile
+            track={track}
+            range={range}
+            width={size.width}
+            height={PROFILE_HEIGHT}
+            inset={HANDLE_WIDTH}
+          />
         </View>
         {RANGE_BOUNDS.map((bound) => (
           <RangeHandle
@@ -76,9 +81,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   slider: { paddingVertical: 4 },
   profile: {
     height: PROFILE_HEIGHT,
-    marginHorizontal: HANDLE_WIDTH,
     overflow: 'hidden',
-    borderRadius: radii.badge,
+    borderRadius: radii.thumbnail,
     backgroundColor: colors.raisedSurface,
   },
 }));

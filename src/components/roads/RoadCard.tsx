@@ -7,6 +7,7 @@ import type { RoadWithRuns } from '../../services/roads/roadQueries';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
+import { Divider } from '../common/Divider';
 import { InlineMessage } from '../common/InlineMessage';
 import { ContourBackdrop } from '../route/ContourBackdrop';
 import { RouteShape } from '../route/RouteShape';
@@ -18,6 +19,11 @@ const SHAPE_HEIGHT = 134;
 interface RoadCardProps {
   road: RoadWithRuns;
   onPress: () => void;
+}
+
+/** No-break spaces make the line wrap only between details. */
+function joinDetails(details: string[]): string {
+  return details.map((detail) => detail.replaceAll(' ', '\u00a0')).join(' · ');
 }
 
 export function RoadCard({ road, onPress }: RoadCardProps): ReactNode {
@@ -39,13 +45,14 @@ export function RoadCard({ road, onPress }: RoadCardProps): ReactNode {
         <ContourBackdrop hasLand />
         <RouteShape polyline={polyline} padding={spacing.lg} hasEnds style={styles.shape} />
       </View>
+      <Divider />
       <View style={styles.footer}>
         <View style={styles.textGroup}>
           <AppText variant="subheading" numberOfLines={2}>
             {road.name}
           </AppText>
           <AppText variant="caption">
-            {[format.distance(road.lengthM).text, ...runDetails].join(' · ')}
+            {joinDetails([format.distance(road.lengthM).text, ...runDetails])}
           </AppText>
           {road.upload.status === 'refused' && (
             <InlineMessage tone="error" text={t('roads.upload.refused')} />

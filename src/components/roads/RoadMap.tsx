@@ -15,7 +15,9 @@ import { boundAppearances } from './boundAppearances';
 
 /** Room for a pin's pill around the road. */
 const MARGIN = 56;
-const BUTTON_ROW_HEIGHT = 40;
+const BUTTON_ROW_HEIGHT = 48;
+/** Also keeps a pin out of the header's fade. */
+const BOTTOM_MARGIN = 68;
 
 /** A road with a pin at each end. It fills a MapHeader. */
 export function RoadMap({ road }: { road: Road }): ReactNode {
@@ -29,7 +31,11 @@ export function RoadMap({ road }: { road: Road }): ReactNode {
     { lat: road.startLat, lon: road.startLon },
     { lat: road.endLat, lon: road.endLon },
   ];
-  const frame = { width: size.width - 2 * MARGIN, height: size.height - top - MARGIN, padding: 0 };
+  const frame = {
+    width: size.width - 2 * MARGIN,
+    height: size.height - top - BOTTOM_MARGIN,
+    padding: 0,
+  };
   const projectCoordinate = createProjection(line, frame);
   const sides = choosePinSides(ends.map(projectCoordinate), line.map(projectCoordinate));
   const markers = RANGE_BOUNDS.map((bound, index) =>
@@ -49,7 +55,7 @@ export function RoadMap({ road }: { road: Road }): ReactNode {
       <RouteMap
         polyline={polyline}
         markers={markers}
-        padding={{ top, right: MARGIN, bottom: MARGIN, left: MARGIN }}
+        padding={{ top, right: MARGIN, bottom: BOTTOM_MARGIN, left: MARGIN }}
         hasEnds={false}
       />
     </View>

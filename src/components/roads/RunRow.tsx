@@ -65,12 +65,13 @@ export function RunRow({ run, onPress }: { run: DatedRun; onPress: () => void })
       <View style={styles.titleGroup}>
         <AppText variant="strong">{date}</AppText>
         {lap && <Badge label={lap} tone="neutral" />}
+        {run.isBrakingOnly && <Badge label={t('common.score.brakingOnly')} tone="neutral" />}
         {run.isLatest && <Badge label={t('roads.runs.latest')} />}
       </View>
       <AppText variant="caption" maxFontSizeMultiplier={1.3}>
         {duration}
       </AppText>
-      <RunScore run={run} />
+      <RunScore run={run} hasCaption={false} />
     </PressableScale>
   );
 }

@@ -6,7 +6,13 @@ import type { RoadRun } from '../../models/road';
 import { AppText } from '../common/AppText';
 import { ScoreRing } from '../drive/ScoreRing';
 
-export function RunScore({ run }: { run: RoadRun }): ReactNode {
+interface RunScoreProps {
+  run: RoadRun;
+  /** False where the parent shows "Braking only" itself. */
+  hasCaption?: boolean;
+}
+
+export function RunScore({ run, hasCaption = true }: RunScoreProps): ReactNode {
   const { t } = useTranslation();
 
   if (run.flowScore === null) {
@@ -20,7 +26,7 @@ export function RunScore({ run }: { run: RoadRun }): ReactNode {
   return (
     <View style={styles.score}>
       <ScoreRing score={run.flowScore} />
-      {run.isBrakingOnly && (
+      {hasCaption && run.isBrakingOnly && (
         <AppText variant="tab" color="secondaryText" maxFontSizeMultiplier={1.3}>
           {t('common.score.brakingOnly')}
         </AppText>

@@ -67,7 +67,7 @@ it('preselects the twistiest stretch', async () => {
 
   await openEditor(followWaypoints([[0, 0], [5000, 0], ...bends]));
 
-  expect(await findSliderHandle('Start position', /km 3\.\d/)).toBeOnTheScreen();
+  expect(await findSliderHandle('Start position', /km 3,\d/)).toBeOnTheScreen();
 });
 
 it('moves the slider’s handle with the map’s', async () => {
@@ -75,15 +75,15 @@ it('moves the slider’s handle with the map’s', async () => {
 
   await dragMapHandle('End of the road', 3400);
 
-  expect(await findSliderHandle('End position', 'km 3.4')).toBeOnTheScreen();
+  expect(await findSliderHandle('End position', 'km 3,4')).toBeOnTheScreen();
 });
 
 it.each([
-  ['increment', 'km 2.2'],
-  ['decrement', 'km 1.8'],
+  ['increment', 'km 2,2'],
+  ['decrement', 'km 1,8'],
 ])('moves a handle on a screen reader’s %s', async (actionName, expectedText) => {
   await openEditor();
-  const handle = await findSliderHandle('End position', 'km 2.0');
+  const handle = await findSliderHandle('End position', 'km 2,0');
 
   fireEvent(handle, 'accessibilityAction', { nativeEvent: { actionName } });
 
@@ -98,7 +98,7 @@ it('saves the trimmed stretch', async () => {
   await enterText('Name', 'Larch Pass');
   await pressControl('Save road');
 
-  expect(await screen.findByText(/^2\.4 km · 0 corners/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^2,4 km · 0 corners/)).toBeOnTheScreen();
 });
 
 it('refuses a stretch that is too short', async () => {
@@ -106,7 +106,7 @@ it('refuses a stretch that is too short', async () => {
 
   await dragMapHandle('End of the road', 300);
 
-  expect(await screen.findByText('Move the ends at least 0.5 km apart.')).toBeOnTheScreen();
+  expect(await screen.findByText('Move the ends at least 0,5 km apart.')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Save road' })).toBeDisabled();
 });
 
@@ -154,7 +154,7 @@ it('explains a drive that is too short for a road', async () => {
   expect(await screen.findByText('Too short for a road')).toBeOnTheScreen();
 });
 
-it('explains a track that needs a connection, and loads it on Try again', async () => {
+it('explains a track that needs a connection, and loads it on reconnect', async () => {
   const first = await startPhone(PRO_SUBSCRIPTION);
   const driveId = await addSmoothDrive(first.account);
   await first.account.sync.synchronize();
@@ -162,9 +162,8 @@ it('explains a track that needs a connection, and loads it on Try again', async 
   phone.device.network.setOnline(false);
   renderApp(phone, 'NewRoad', { driveId });
   expect(await screen.findByText(/isn’t on this phone yet/)).toBeOnTheScreen();
-  act(() => phone.device.network.setOnline(true));
 
-  await pressControl('Try again');
+  act(() => phone.device.network.setOnline(true));
 
   expect(await screen.findByLabelText('Name')).toBeOnTheScreen();
 });

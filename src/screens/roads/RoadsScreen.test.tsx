@@ -47,7 +47,7 @@ describe('the Roads tab', () => {
   it('shows a road’s length, run count, latest date and best score', async () => {
     renderApp(await startPhoneWithRoad(), 'RoadsTab');
 
-    expect(await screen.findByText('0.9 km · 2 runs · 2 June 2025')).toBeOnTheScreen();
+    expect(await screen.findByText('0,9 km · 2 runs · 2 June 2025')).toBeOnTheScreen();
     expect(screen.getByLabelText(/Smoothness 100 out of 100/)).toBeOnTheScreen();
   });
 

@@ -12,12 +12,14 @@ export function computeBackoffMs(failureCount: number): number {
 
 /**
  * Runs `work` on request, on reconnect, on return to the foreground, and with backoff after it
- * rejects. It never runs offline or concurrently. Returns the function that requests a run, whose
- * promise resolves when a run that started after the request has ended, and never rejects.
+ * rejects. It never runs concurrently, nor offline when `needsNetwork` is true. Returns the function
+ * that requests a run, whose promise resolves when a run that started after the request has ended,
+ * and never rejects.
  */
 export function createBackgroundTask(
   { device, signal, addCleanup }: Pick<AccountScope, 'device' | 'signal' | 'addCleanup'>,
   work: () => Promise<void>,
+  { needsNetwork = true }: { needsNetwork?: boolean } = {},
 ): () => Promise<void> {
   let lastRun = Promise.resolve();
   let isRunQueued = false;
@@ -27,7 +29,7 @@ export function createBackgroundTask(
   async function runOnce(): Promise<void> {
     isRunQueued = false;
     clearTimeout(retryTimer);
-    if (signal.aborted || !device.network.isOnline()) return;
+    if (signal.aborted || (needsNetwork && !device.network.isOnline())) return;
     try {
       await work();
       failureCount = 0;

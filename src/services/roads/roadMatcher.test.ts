@@ -1,5 +1,6 @@
-import { offsetCoordinate } from '../../../dev/testing/analysisFixtures';
+import { followWaypoints, offsetCoordinate } from '../../../dev/testing/analysisFixtures';
 import {
+  addRecording,
   addRoadFromDrive,
   addRoughDrive,
   addSmoothDrive,
@@ -16,6 +17,14 @@ import {
 } from '../../../dev/testing/testPhone';
 
 const SERVER_FAILURE = { status: 503, code: 'service_unavailable' } as const;
+/** Passes the road's end, a bend, and then its start. */
+const RETURN_TRIP = followWaypoints([
+  [2000, 0],
+  [1000, 0],
+  [650, 600],
+  [300, 0],
+  [0, 0],
+]);
 
 async function startPhoneWithRoad() {
   const phone = await startPhone(PRO_SUBSCRIPTION);
@@ -163,10 +172,7 @@ describe('with tracks on the server', () => {
   it('downloads no track on a restore, for runs or for return trips', async () => {
     const first = await startPhoneWithRoad();
     await addRoughDrive(first.account, 2);
-    await addSmoothDrive(first.account, 3, {
-      origin: offsetCoordinate([2000, 0]),
-      headingDeg: 270,
-    });
+    await addRecording(first.account, RETURN_TRIP);
     await runUntilIdle(first);
 
     const second = await startSecondPhone(first);

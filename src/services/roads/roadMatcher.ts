@@ -1,13 +1,11 @@
 import { isAffectingAllRequests, isRefusal } from '../../api/apiError';
 import { createRoadMatchRepository } from '../../db/roadMatchRepository';
 import type { RoadRepository } from '../../db/roadRepository';
-import { createSerialQueue } from '../../utils/createSerialQueue';
 import type { AccountScope } from '../account/accountScope';
 import { createBackgroundTask } from '../account/backgroundTask';
 import type { ProfileService } from '../account/profileService';
 import type { DriveService } from '../drives/driveService';
 import type { TrackService } from '../drives/trackService';
-import { reportBackgroundError } from '../reportBackgroundError';
 import type { SyncService } from '../sync/syncService';
 import { findRuns } from './findRuns';
 import { screenDrives } from './screenDrives';
@@ -31,7 +29,6 @@ interface MatcherContext extends AccountScope {
 export function createRoadMatcher(context: MatcherContext): RoadMatcher {
   const { database, accountId, signal, addCleanup, profile, drives, tracks, roads, sync } = context;
   const repository = createRoadMatchRepository(database, accountId);
-  const enqueueJob = createSerialQueue();
   const canMatch = () => !signal.aborted && profile.getEntitlements().canUseRoads;
 
   async function matchDrive(driveId: string): Promise<void> {
@@ -59,15 +56,15 @@ export function createRoadMatcher(context: MatcherContext): RoadMatcher {
     if (failures.length > 0) throw failures[0];
   }
 
-  async function matchStoredTracks(): Promise<void> {
-    if (!canMatch()) return;
-    try {
+  const matchStoredTracks = createBackgroundTask(
+    context,
+    async () => {
+      if (!canMatch()) return;
       await screenDrives(repository, drives, signal);
       await matchDrives({ hasStoredTrack: true });
-    } catch (error) {
-      if (!signal.aborted) reportBackgroundError(error);
-    }
-  }
+    },
+    { needsNetwork: false },
+  );
 
   // The rest of an unfinished pull can hold the runs that make a download unnecessary.
   const matchRemoteTracks = createBackgroundTask(context, async () => {
@@ -76,7 +73,7 @@ export function createRoadMatcher(context: MatcherContext): RoadMatcher {
   });
 
   async function matchPendingDrives(): Promise<void> {
-    await enqueueJob(matchStoredTracks);
+    await matchStoredTracks();
     await matchRemoteTracks();
   }
 
@@ -91,8 +88,6 @@ export function createRoadMatcher(context: MatcherContext): RoadMatcher {
     }),
   );
   addCleanup(profile.store.subscribe(() => void matchPendingDrives()));
-  // The queue is serial, so this job ends after the pass in progress.
-  addCleanup(() => enqueueJob(() => Promise.resolve()));
   void matchPendingDrives();
 
   return { matchPendingDrives, countPendingDrives: repository.countPendingDrives };

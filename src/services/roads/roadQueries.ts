@@ -20,24 +20,28 @@ export interface DriveRoad {
   comparison: RunComparison;
 }
 
-async function attachRuns(account: AccountServices, roads: Road[]): Promise<RoadWithRuns[]> {
-  if (roads.length === 0) return [];
-  const drives = await account.drives.listDriveStatistics();
+async function attachRuns(
+  account: AccountServices,
+  roads: Road[],
+  runs: RoadRun[],
+): Promise<RoadWithRuns[]> {
+  const drives = runs.length > 0 ? await account.drives.listDriveStatistics() : [];
   const timeZonesByDriveId = new Map(drives.map(({ id, timeZone }) => [id, timeZone]));
-  return Promise.all(
-    roads.map(async (road) => {
-      const runs = rankRuns(await account.roads.listRunsOfRoad(road.id));
-      return {
-        ...road,
-        runs: runs.map((run) => ({ ...run, timeZone: timeZonesByDriveId.get(run.driveId) })),
-      };
-    }),
-  );
+  const runsByRoadId = new Map<string, RoadRun[]>(roads.map(({ id }) => [id, []]));
+  for (const run of runs) runsByRoadId.get(run.roadId)?.push(run);
+
+  return roads.map((road) => ({
+    ...road,
+    runs: rankRuns(runsByRoadId.get(road.id) ?? []).map((run) => ({
+      ...run,
+      timeZone: timeZonesByDriveId.get(run.driveId),
+    })),
+  }));
 }
 
 /** Newest road first. */
 export async function listRoadsWithRuns(account: AccountServices): Promise<RoadWithRuns[]> {
-  return attachRuns(account, await account.roads.listRoads());
+  return attachRuns(account, await account.roads.listRoads(), await account.roads.listRuns());
 }
 
 export async function getRoadWithRuns(
@@ -45,7 +49,8 @@ export async function getRoadWithRuns(
   roadId: string,
 ): Promise<RoadWithRuns | null> {
   const road = await account.roads.getRoad(roadId);
-  return road && (await attachRuns(account, [road]))[0];
+  if (!road) return null;
+  return (await attachRuns(account, [road], await account.roads.listRunsOfRoad(roadId)))[0];
 }
 
 /** The roads that a drive ran, in the order in which it reached them. */
