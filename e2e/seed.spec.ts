@@ -14,7 +14,11 @@ const findUser = (email: string) => listUsers().find(({ me }) => me.email === em
 
 function countRecords() {
   const { follows, likes, comments } = server.state.social;
-  const ownedCounts = listUsers().map(({ cars, drives }) => [cars.size, drives.size]);
+  const ownedCounts = listUsers().map(({ cars, drives, roads }) => [
+    cars.size,
+    drives.size,
+    roads.size,
+  ]);
   return [follows.length, likes.length, comments.length, ownedCounts];
 }
 
@@ -41,6 +45,16 @@ test('the Pro demo account has three cars with photos', () => {
 
   expect(me.tier).toBe('pro');
   expect([...cars.values()].filter(({ photoUrl }) => photoUrl)).toHaveLength(3);
+});
+
+test('the Pro demo account has three roads with several runs each', () => {
+  const { roads, roadRuns } = findUser(DEMO_ACCOUNTS.pro.email);
+
+  const runCounts = [...roads.keys()].map(
+    (id) => roadRuns.filter(({ roadId }) => roadId === id).length,
+  );
+  expect(runCounts).toHaveLength(3);
+  expect(Math.min(...runCounts)).toBeGreaterThan(2);
 });
 
 test('a second run signs in once and writes nothing', async () => {

@@ -4,6 +4,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import type { MemberSession } from './memberSession';
 import { seedDrives } from './seedDrives';
+import { seedRoads } from './seedRoads';
 
 const PHOTO_SIZE = { width: 1600, height: 1600 };
 const RECEIPT_POLL_INTERVAL_MS = 200;
@@ -38,16 +39,18 @@ async function seedCars({ member, account, device }: MemberSession): Promise<voi
 
 async function requireUploaded({ member, account }: MemberSession): Promise<void> {
   const drives = await account.drives.listDrives({ limit: member.driveDaysAgo.length });
-  const unsentItem = [...(await account.cars.listCars()), ...drives].find(
-    ({ upload }) => upload.status !== 'uploaded',
-  );
+  const unsentItem = [
+    ...(await account.cars.listCars()),
+    ...drives,
+    ...(await account.roads.listRoads()),
+  ].find(({ upload }) => upload.status !== 'uploaded');
   if (!unsentItem) return;
   throw new Error(
     `An item of ${member.nickname} did not upload: ${JSON.stringify(unsentItem.upload)}`,
   );
 }
 
-/** Gives a member their profile, tier, cars and drives. It continues an interrupted run. */
+/** Gives a member their profile, tier, cars, drives and roads. It continues an interrupted run. */
 export async function seedMember(session: MemberSession): Promise<void> {
   const { member, account } = session;
   await account.profile.update({
@@ -59,5 +62,6 @@ export async function seedMember(session: MemberSession): Promise<void> {
   await account.sync.synchronize();
   await seedCars(session);
   await seedDrives(session);
+  await seedRoads(session);
   await requireUploaded(session);
 }
