@@ -214,6 +214,16 @@ test('discard deletes the recording and creates no drive', async () => {
   expect(await countRows(device, 'drives')).toBe(0);
 });
 
+test('signing out stops the sensors and keeps the recording', async () => {
+  const { device, services } = await startRecordingPhone(simulateCruise({ durationS: 10 }));
+
+  await services.session.signOut();
+
+  expect(device.location.getState().isTaskRegistered).toBe(false);
+  expect(device.motion.getListenerCount()).toBe(0);
+  expect(await countRows(device, 'recording_fixes')).toBe(11);
+});
+
 test('an expired session signs out only after the recording is saved', async () => {
   const { account, device, server, services } = await startRecordingPhone(simulateCruise());
   const getStatus = () => services.session.store.getState().status;

@@ -30,9 +30,8 @@ describe('location batches', () => {
     for (const fix of fixes) await deliverBatch(singlePhone.device, [fix]);
 
     jest.useFakeTimers();
-    for (const index of [0, 2, 1, 3, 4]) {
-      await deliverBatch(batchPhone.device, fixes.slice(index * 120, (index + 1) * 120));
-    }
+    const batches = [0, 2, 1, 3, 4].map((index) => fixes.slice(index * 120, (index + 1) * 120));
+    await Promise.all(batches.map((batch) => deliverBatch(batchPhone.device, batch)));
     jest.useRealTimers();
 
     const { id, upload, ...expectedDrive } = await stopAndSave(singlePhone);
@@ -121,6 +120,50 @@ test('commits at most once a second', async () => {
 
   expect(commitTimesMs.length).toBeGreaterThan(60);
   expect(commitTimesMs.length).toBeLessThanOrEqual(300 / 2 + 1);
+});
+
+describe('a burst of late batches', () => {
+  /** The first batch is committed at once, and the other two arrive within the same second. */
+  async function deliverBurst({ device }: TestPhone): Promise<Promise<void>[]> {
+    const fixes = createFixes(60);
+    device.clock.advanceTimeMs(120_000);
+    jest.useFakeTimers();
+    await deliverBatch(device, fixes.slice(0, 20));
+    const tasks = [];
+    for (const start of [20, 40]) {
+      tasks.push(deliverBatch(device, fixes.slice(start, start + 20)));
+      await jest.advanceTimersByTimeAsync(100);
+    }
+    return tasks;
+  }
+
+  test('makes one commit in its first second', async () => {
+    const phone = await startRecordingPhone();
+    const initialCommitCount = phone.device.sql.commitCount;
+
+    await deliverBurst(phone);
+
+    expect(phone.device.sql.commitCount - initialCommitCount).toBe(1);
+  });
+
+  test('is stored after 1 s, before its tasks end, when no further sample arrives', async () => {
+    const phone = await startRecordingPhone();
+    const tasks = await deliverBurst(phone);
+
+    jest.advanceTimersByTime(1000);
+    await Promise.all(tasks);
+
+    expect(await countRows(phone.device, 'recording_fixes')).toBe(60);
+  });
+
+  test('is stored by the next sample when timers are frozen', async () => {
+    const phone = await startRecordingPhone();
+    const tasks = await deliverBurst(phone);
+
+    await Promise.all([...tasks, deliverBatch(phone.device, createFixes(122).slice(121))]);
+
+    expect(await countRows(phone.device, 'recording_fixes')).toBe(61);
+  });
 });
 
 describe('GPS signal', () => {

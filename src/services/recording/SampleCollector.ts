@@ -30,7 +30,7 @@ export function isSignalLost({ lastSignalAtMs }: CollectorState, nowMs: number):
   return nowMs - lastSignalAtMs > SIGNAL_TIMEOUT_MS;
 }
 
-/** Moves samples from the sensors to SQLite. It needs no React tree, no session and no timers. */
+/** Moves samples from the sensors to SQLite. It needs no React tree, session or running timer. */
 export class SampleCollector {
   readonly store = createStore<CollectorState>(() => ({
     recordingId: null,
@@ -99,7 +99,10 @@ export class SampleCollector {
     this.updateLastSignal(fixes);
     const buffer = this.getBuffer(recordingId);
     buffer.addFixes(fixes);
-    if (buffer.isCommitDue()) await this.commitOrReport(buffer);
+    if (buffer.isCommitDue()) return this.commitOrReport(buffer);
+    // The task stays open for the end of a burst: Android runs timers only until it resolves.
+    await buffer.waitWhileLateFixIsThrottled();
+    if (buffer.hasLateFix()) await this.commitOrReport(buffer);
   }
 
   private updateLastSignal(fixes: LocationFix[]): void {

@@ -102,6 +102,8 @@ export function createSessionService(device: DeviceServices): SessionService {
   async function signOut(): Promise<void> {
     const { account } = store.getState();
     if (!account) return;
+    // The collector outlives the account's services, so it would keep tracking with no Stop button.
+    await account.recording.stop();
     // Without a connection the server's session expires by itself; the tokens are erased anyway.
     await revokeSession(account.api).catch(() => undefined);
     await closeAccount(account, null);
