@@ -13,10 +13,6 @@ export class InMemoryFileStorage implements FileStorage {
     return URI_PREFIX + path;
   }
 
-  hasFile(path: string): boolean {
-    return this.disk.files.has(path);
-  }
-
   listPaths(): string[] {
     return [...this.disk.files.keys()];
   }

@@ -15,7 +15,6 @@ export interface PickedDocument {
  */
 export interface FileStorage {
   getUri(path: string): string;
-  hasFile(path: string): boolean;
   readBytes(path: string): Promise<Uint8Array>;
   writeBytes(path: string, bytes: Uint8Array): Promise<void>;
   openWriter(path: string): FileWriter;

@@ -1,6 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
-import { expoFiles } from './files';
+import { expoFiles, getFile } from './files';
 
 // jest-expo provides an in-memory expo-file-system.
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
@@ -32,7 +32,7 @@ test.each(['documents/old/track.zip', 'documents/old', 'documents/old/'])(
 
     await expoFiles.deletePath(path);
 
-    expect(expoFiles.hasFile('documents/old/track.zip')).toBe(false);
+    expect(getFile('documents/old/track.zip').exists).toBe(false);
   },
 );
 

@@ -5,7 +5,6 @@ import type { FileStorage } from '../files';
 
 export const expoFiles: FileStorage = {
   getUri: (path) => getFile(path).uri,
-  hasFile: (path) => getFile(path).exists,
   readBytes: async (path) => getFile(path).bytes(),
   writeBytes: async (path, bytes) => createEmptyFile(path).write(bytes),
   openWriter: (path) => createEmptyFile(path).open(FileMode.WriteOnly),

@@ -1,6 +1,8 @@
 import NetInfo from '@react-native-community/netinfo';
+import axios, { AxiosError } from 'axios';
 
-import { createExpoNetwork } from './network';
+import { createRequestSender } from '../../api/requestSender';
+import { createExpoNetwork, createExpoTransport } from './network';
 
 jest.mock('@react-native-community/netinfo', () => ({
   configure: jest.fn(),
@@ -35,4 +37,23 @@ test('notifies listeners of changes only', () => {
   [null, true, false, false, true].forEach((isConnected) => emitState({ isConnected }));
 
   expect(listener.mock.calls).toEqual([[false], [true]]);
+});
+
+describe('the HTTP adapter', () => {
+  afterEach(() => jest.restoreAllMocks());
+
+  test.each([
+    [15_000, 'timeout'],
+    [200, 'network_error'],
+  ])('reports a network error after %i ms of a 15 s timeout as %s', async (elapsedMs, code) => {
+    const getTimeMs = jest.spyOn(performance, 'now').mockReturnValue(0);
+    jest.spyOn(axios, 'getAdapter').mockReturnValue(async () => {
+      getTimeMs.mockReturnValue(elapsedMs);
+      throw new AxiosError('Network Error', AxiosError.ERR_NETWORK);
+    });
+    const transport = createExpoTransport();
+    const sendRequest = createRequestSender({ apiUrl: 'https://api.legato.example', transport });
+
+    await expect(sendRequest({ url: '/v1/me', timeout: 15_000 })).rejects.toMatchObject({ code });
+  });
 });

@@ -1,5 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
-import axios from 'axios';
+import axios, { type AxiosAdapter, AxiosError } from 'axios';
 import { WebSocket } from 'engine.io-client';
 
 import type { NetworkService } from '../system';
@@ -30,5 +30,25 @@ export function createExpoNetwork(): NetworkService {
 
 export function createExpoTransport(): NetworkTransport {
   // Expo's fetch rejects the `{ uri }` parts of an upload, so axios stays on XMLHttpRequest.
-  return { httpAdapter: axios.getAdapter('xhr'), SocketTransport: WebSocket };
+  return { httpAdapter: detectTimeouts(axios.getAdapter('xhr')), SocketTransport: WebSocket };
+}
+
+/**
+ * Android reports an expired timeout as a network error: React Native flags only a
+ * SocketTimeoutException as a timeout, and OkHttp's call timeout throws an InterruptedIOException.
+ */
+function detectTimeouts(adapter: AxiosAdapter): AxiosAdapter {
+  return async (config) => {
+    const { timeout: timeoutMs } = config;
+    const startTimeMs = performance.now();
+    try {
+      return await adapter(config);
+    } catch (error) {
+      const isNetworkError = axios.isAxiosError(error) && error.code === AxiosError.ERR_NETWORK;
+      if (isNetworkError && timeoutMs && performance.now() - startTimeMs >= timeoutMs) {
+        throw new AxiosError(`No response within ${timeoutMs} ms`, AxiosError.ETIMEDOUT, config);
+      }
+      throw error;
+    }
+  };
 }

@@ -3,7 +3,7 @@ import { Asset, requestPermissionsAsync } from 'expo-media-library';
 import { PixelRatio, Platform } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 
-import { expoFiles } from './files';
+import { expoFiles, getFile } from './files';
 import { expoPhotos } from './photos';
 
 const mockSaveAsync = jest.fn();
@@ -36,7 +36,8 @@ beforeEach(() => jest.clearAllMocks());
 
 describe('pickPhoto', () => {
   beforeEach(async () => {
-    const assets = [{ uri: 'file:///picked.heic', width: 0, height: 0 }];
+    await expoFiles.writeBytes('cache/picked.heic', Uint8Array.of(1));
+    const assets = [{ uri: expoFiles.getUri('cache/picked.heic'), width: 0, height: 0 }];
     jest.mocked(launchImageLibraryAsync).mockResolvedValue({ canceled: false, assets });
     await expoFiles.writeBytes('cache/converted.jpg', Uint8Array.of(1));
     const uri = expoFiles.getUri('cache/converted.jpg');
@@ -53,8 +54,14 @@ describe('pickPhoto', () => {
   test('moves the result out of the cache', async () => {
     await expoPhotos.pickPhoto('documents/avatars/me.jpg', 1600);
 
-    expect(expoFiles.hasFile('documents/avatars/me.jpg')).toBe(true);
-    expect(expoFiles.hasFile('cache/converted.jpg')).toBe(false);
+    expect(getFile('documents/avatars/me.jpg').exists).toBe(true);
+    expect(getFile('cache/converted.jpg').exists).toBe(false);
+  });
+
+  test("deletes the picker's copy, which has the photo's GPS tags", async () => {
+    await expoPhotos.pickPhoto('documents/photos/car.jpg', 1600);
+
+    expect(getFile('cache/picked.heic').exists).toBe(false);
   });
 
   test('resolves to null when the picker is cancelled', async () => {

@@ -16,7 +16,11 @@ export const expoPhotos: PhotoService = {
     const { assets } = await launchImageLibraryAsync({ mediaTypes: 'images' });
     if (!assets) return null;
 
-    const { uri, width, height } = await convertToJpeg(assets[0].uri, maxEdgePx);
+    // The picker returns a copy in the cache, with its GPS tags, that no account's wipe would reach.
+    const pickedFile = new File(assets[0].uri);
+    const { uri, width, height } = await convertToJpeg(pickedFile.uri, maxEdgePx).finally(() =>
+      pickedFile.delete(),
+    );
     const outputFile = getFile(outputPath);
     outputFile.parentDirectory.create({ intermediates: true, idempotent: true });
     await new File(uri).move(outputFile, { overwrite: true });
