@@ -1,5 +1,6 @@
-import { signUp } from './support/accounts';
+import { signUp, synchronize } from './support/accounts';
 import { getButton, getVisibleText, openTab, pressButton } from './support/controls';
+import { saveDrives } from './support/drives';
 import { expect, relaunchApp, test } from './support/fixtures';
 import {
   getDriveCard,
@@ -91,4 +92,29 @@ test('an accepted request opens a private profile and its drives', async ({
   await pressButton(page, new RegExp(`^${driver.nickname}, `));
   await expect(getButton(page, `Unfollow ${driver.nickname}`)).toBeVisible();
   await expect(getButton(page, /drive.* km/)).toBeVisible();
+});
+
+test('a new drive appears in view at the top of the feed', async ({ page }) => {
+  await signUp(page);
+  await saveDrives(
+    page,
+    [1, 2, 3].map((daysAgo) => ({ daysAgo, durationS: 120 })),
+  );
+  await synchronize(page);
+  await openTab(page, 'Feed');
+  await expect(getButton(page, /^Like, /).first()).toBeVisible();
+
+  await saveDrives(page, [{ durationS: 120, fields: { title: 'Just finished' } }]);
+
+  await expect(getVisibleText(page, 'Just finished')).toBeInViewport();
+});
+
+test('a sent comment scrolls into view below a long thread', async ({ page }) => {
+  await signUpDriver(page);
+  await openTab(page, 'Feed');
+  await pressButton(page, '0 comments');
+
+  for (let number = 1; number <= 12; number += 1) await sendComment(page, `Comment ${number}`);
+
+  await expect(getVisibleText(page, 'Comment 12')).toBeInViewport();
 });

@@ -9,6 +9,7 @@ import {
   getDriveCard,
   holdRequests,
   openFeedAsFollower,
+  sendComment,
   setOnline,
   signUpDriver,
 } from '../support/social';
@@ -93,15 +94,23 @@ test('a deleted drive and a block', async ({ page, openSecondPhone }) => {
   const driver = await signUpDriver(driverPage);
   await openFeedAsFollower(page, driver);
   await pressButton(page, '0 comments');
-  await captureAndGoBack(page, 'No comments yet', 'comments-empty');
+  await expect(getVisibleText(page, 'No comments yet')).toBeVisible();
+  await captureScreen(page, 'comments-empty');
+  await setOnline(page, false);
+  await sendComment(page, 'Saving this one for next Sunday.');
+  await captureAndGoBack(page, 'Sends when you’re back online', 'comments-offline');
+  await getDriveCard(page, driver).click();
+  await captureScreen(page, 'post-offline');
 
   await driverPage.evaluate(async (driveId) => {
     const { drives, sync } = await window.legato.getAccount();
     await drives.deleteDrive(driveId);
     await sync.synchronize();
   }, driver.driveId);
-  await getDriveCard(page, driver).click();
+  await setOnline(page, true);
   await captureAndGoBack(page, 'This drive isn’t available', 'post-unavailable');
+  await pressButton(page, /^Activity/);
+  await captureAndGoBack(page, 'Comments not sent', 'activity-unsent');
 
   await pressButton(page, 'Search');
   await page.getByLabel('Search by nickname').fill(driver.nickname);

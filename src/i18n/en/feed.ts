@@ -36,7 +36,7 @@ export const feed = {
     detailsError: 'Couldn’t load the details',
     unavailable: {
       title: 'This drive isn’t available',
-      message: 'It was deleted, or it’s no longer shared with you.',
+      message: 'It was deleted or is no longer shared.',
     },
     endsHidden: 'The route’s start and end are hidden.',
     ownPost: 'Speeds, times and moments are only there.',

@@ -29,7 +29,7 @@ export const safety = {
   blockedUsers: {
     title: 'Blocked users',
     error: 'Couldn’t load your blocked users',
-    explanation: 'You and these people can’t see each other anywhere in Legato.',
+    explanation: 'You and these people can’t see each other.',
     empty: {
       title: 'No one is blocked',
       message: 'To block someone, tap ••• beside their name, drive or comment.',

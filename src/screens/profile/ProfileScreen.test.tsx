@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Switch } from 'react-native';
 
 import { publishDrive, startCommunity } from '../../../dev/testing/community';
 import { addCar, addDrive } from '../../../dev/testing/factories';
@@ -8,7 +9,7 @@ import { enterText, pressControl, renderApp } from '../../../dev/testing/renderA
 const PHOTO = { bytes: new Uint8Array([1, 2, 3]), size: { width: 1, height: 1 } };
 
 async function setPublicSwitch(value: boolean) {
-  fireEvent(await screen.findByRole('switch', { name: 'Public profile' }), 'valueChange', value);
+  fireEvent(await screen.findByLabelText('Public profile'), 'valueChange', value);
 }
 
 test('shows the counts, cars and recent drives after an offline relaunch', async () => {
@@ -69,7 +70,7 @@ test('stays public, and says why, when going private fails', async () => {
   await setPublicSwitch(false);
 
   expect(await screen.findByText(/can’t reach Legato/)).toBeOnTheScreen();
-  await waitFor(() => expect(screen.getByRole('switch')).toBeChecked());
+  await waitFor(() => expect(screen.UNSAFE_getByType(Switch).props.value).toBe(true));
 });
 
 test('changes the nickname', async () => {

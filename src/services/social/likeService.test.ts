@@ -1,3 +1,5 @@
+import fc from 'fast-check';
+
 import { getPost } from '../../api/posts';
 import {
   reconnect,
@@ -133,4 +135,31 @@ test('drops a like of a drive that is gone at the next launch', async () => {
   const { account } = await relaunchPhone(community);
 
   await waitUntil(async () => (await account.social.likes.queue.listEntries()).length === 0);
+});
+
+test('any order of taps, outages and lost responses ends with the last tap on the server', async () => {
+  const community = await startCommunity();
+  const { account, device, post, server } = community;
+  const steps = {
+    tap: () => account.social.likes.toggleLike(post),
+    flush: () => account.outbox.flush(),
+    goOffline: () => device.network.setOnline(false),
+    goOnline: () => device.network.setOnline(true),
+    loseLike: () => server.failRequests('likePost', 'loseResponse', { count: 1 }),
+    loseUnlike: () => server.failRequests('unlikePost', 'loseResponse', { count: 1 }),
+  };
+  const stepLists = fc.array(fc.constantFrom(...Object.values(steps)), { maxLength: 12 });
+  let isLiked = false;
+
+  const property = fc.asyncProperty(stepLists, async (stepList) => {
+    for (const runStep of stepList) {
+      await runStep();
+      if (runStep === steps.tap) isLiked = !isLiked;
+      expect(getDisplayedLike(community)).toMatchObject({ isLiked, likeCount: Number(isLiked) });
+    }
+    while ((await account.social.likes.queue.listEntries()).length > 0) await reconnect(community);
+    expect(server.state.social.likes).toHaveLength(Number(isLiked));
+  });
+
+  await fc.assert(property, { seed: 5, numRuns: 40, endOnFailure: true });
 });
