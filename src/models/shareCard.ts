@@ -1,5 +1,6 @@
 import type { Coordinate } from '../analysis/samples';
 import type { ScoreBand } from '../analysis/score';
+import type { Quantity } from '../utils/quantityFormatters';
 
 export const CARD_STYLES = ['classic', 'ring', 'print', 'poster', 'atlas'] as const;
 export const CARD_FORMATS = ['story', 'post', 'square'] as const;
@@ -38,12 +39,12 @@ export interface CardContent {
   polyline: string[];
   distanceMarks: DistanceMark[];
   elevationProfile: ElevationPoint[];
-  distance: CardStatistic;
+  distance: CardStatistic & Quantity;
   /** "kilometres" or "miles". */
   distanceUnitName: string;
   corners: CardStatistic;
   cornerCount: number;
-  climb: CardStatistic;
+  climb: CardStatistic & Quantity;
   twistIndex: CardStatistic;
   /** Its value is the reason when `score` is null. */
   smoothness: CardStatistic;

@@ -4,6 +4,7 @@ import { StyleSheet, type ViewStyle } from 'react-native';
 
 import { applyOpacity, fixedColors } from '../../theme/colors';
 import { CardBox } from './CardBox';
+import { useCardContext } from './CardContext';
 import type { Box } from './cardDesign';
 
 /** A linear change of opacity shows as a band on a bright photo, so each one is eased in steps. */
@@ -42,7 +43,9 @@ export function CardScrim({
   style,
 }: CardScrimProps): ReactNode {
   const easedStops = easeStops(stops);
-  const colors = easedStops.map(([, opacity]) => applyOpacity(color, opacity));
+  // The opacities allow for a white photo. The artwork is dark, and squaring them keeps it vivid.
+  const exponent = useCardContext().hasArtwork ? 2 : 1;
+  const colors = easedStops.map(([, opacity]) => applyOpacity(color, opacity ** exponent));
   const locations = easedStops.map(([y]) => (y - box.y) / box.height);
 
   return (

@@ -39,7 +39,8 @@ export function ShareCard({
   const { backgroundColor, getPhotoFrame, Overlay } = cardDesigns[style];
   const scale = width / CARD_WIDTH;
   const [pendingImageCount, addPendingImages] = useReducer(addToCount, null);
-  const context = useMemo(() => ({ scale, addPendingImages }), [scale]);
+  const hasArtwork = photo.uri === null;
+  const context = useMemo(() => ({ scale, hasArtwork, addPendingImages }), [scale, hasArtwork]);
   const overlay = useMemo(
     () => <Overlay content={content} format={format} />,
     [Overlay, content, format],

@@ -64,8 +64,7 @@ export function CardPreview({ card, onPhotoLoad, onPhotoError }: CardPreviewProp
             accessibilityLabel={t('shareCard.preview', {
               style: t(`shareCard.style.${card.style}`),
               title,
-              distance: distance.value,
-              unit: distance.unit,
+              distance: distance.text,
             })}
             accessibilityActions={MOVE_ACTIONS.map(({ name }) => ({
               name,

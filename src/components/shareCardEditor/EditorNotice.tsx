@@ -9,6 +9,7 @@ import { TextLink } from '../common/TextLink';
 
 export interface Notice {
   kind:
+    | 'artwork'
     | 'drag'
     | 'locked'
     | 'photoLoading'

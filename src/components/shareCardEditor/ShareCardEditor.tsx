@@ -48,7 +48,8 @@ export function ShareCardEditor({ drive }: { drive: Drive }): ReactNode {
     if (needsTrack && track.isError) {
       return { kind: 'profileFailed', onRetry: () => void track.refetch() };
     }
-    return { kind: content.polyline.length === 0 ? 'routeHidden' : 'drag' };
+    if (content.polyline.length === 0 && drive.polyline.length > 0) return { kind: 'routeHidden' };
+    return { kind: photo.uri === null ? 'artwork' : 'drag' };
   }
 
   return (

@@ -13,7 +13,7 @@ import { Icon } from '../common/Icon';
 import { PressableScale } from '../common/PressableScale';
 import { type CardSpecification, ShareCard } from '../shareCard/ShareCard';
 
-const THUMBNAIL_WIDTH = 48;
+const THUMBNAIL_WIDTH = 46;
 /** Below this height the thumbnails are square, which leaves more room for the preview. */
 const MIN_TALL_WINDOW_HEIGHT = 700;
 
@@ -79,7 +79,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
   option: { alignItems: 'center', gap: spacing.xs, minWidth: MIN_TOUCH_SIZE },
   frame: { padding: 2, borderRadius: radii.thumbnail, borderWidth: 2, borderColor: 'transparent' },
   selectedFrame: { borderColor: colors.accent },
-  thumbnail: { overflow: 'hidden', borderRadius: radii.badge },
+  thumbnail: {
+    overflow: 'hidden',
+    borderRadius: radii.badge,
+    borderWidth: 1,
+    borderColor: colors.border,
+  },
   lock: {
     position: 'absolute',
     top: -2,

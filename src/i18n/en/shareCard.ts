@@ -1,6 +1,6 @@
 export const shareCard = {
   title: 'Share card',
-  preview: '{{style}} card: {{title}}, {{distance}} {{unit}}',
+  preview: '{{style}} card: {{title}}, {{distance}}',
   style: {
     label: 'Style',
     locked: '{{style}}, Pro',
@@ -27,6 +27,7 @@ export const shareCard = {
     },
   },
   notice: {
+    artwork: 'Tap Photo to use a picture of your own',
     drag: 'Drag the photo to position it',
     locked: '{{style}} is part of Legato Pro',
     photoLoading: 'Loading your photo…',
@@ -42,7 +43,7 @@ export const shareCard = {
   failed: { library: 'The card couldn’t be saved.', shareSheet: 'The card couldn’t be shared.' },
   denied: {
     title: 'Allow Legato to add photos',
-    message: 'Turn on photo access in Settings to save this card. You can still share it without.',
+    message: 'Turn on photo access in Settings to save this card. Sharing works without it.',
     confirm: 'Open Settings',
     cancel: 'Not now',
   },
@@ -53,7 +54,7 @@ export const shareCard = {
     twistIndex: 'Twist index',
     scoreUnit: '/100',
     score: 'Score {{score}}',
-    climbed: '{{value}} {{unit}} climbed',
+    climbed: '{{climb}} climbed',
     cornerCount_one: '{{value}} corner',
     cornerCount_other: '{{value}} corners',
     unitName: { metric: 'kilometres', imperial: 'miles' },

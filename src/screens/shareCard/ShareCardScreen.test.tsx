@@ -4,15 +4,15 @@ import { PixelRatio, Text } from 'react-native';
 import { encodePolyline } from '../../analysis/polyline';
 import type { Me } from '../../api/types';
 import { RouteDrawing } from '../../components/route/RouteDrawing';
-import { addCar, addDrive, PRO_SUBSCRIPTION } from '../../services/testing/factories';
+import { addCar, addDrive, PRO_SUBSCRIPTION } from '../../../dev/testing/factories';
 import {
   pickTestPhoto,
   startPhone,
   startSecondPhone,
   TEST_PHOTO,
   type TestPhone,
-} from '../../services/testing/testPhone';
-import { pressControl, renderApp } from '../../testing/renderApp';
+} from '../../../dev/testing/testPhone';
+import { pressControl, renderApp } from '../../../dev/testing/renderApp';
 
 type DriveOverrides = Parameters<typeof addDrive>[1];
 
@@ -71,7 +71,7 @@ async function findCaptureImages() {
 async function exportCard(buttonName: string) {
   await pressControl(buttonName);
   for (const image of await findCaptureImages()) fireEvent(image, 'display');
-  await waitFor(() => expect(screen.queryByTestId('card-capture', HIDDEN)).toBeNull());
+  await waitFor(() => expect(screen.queryByTestId('card-capture', HIDDEN)).not.toBeOnTheScreen());
 }
 
 async function chooseStyle(name: string) {
@@ -140,7 +140,7 @@ describe('export', () => {
   it('captures only after every image is displayed', async () => {
     const device = await openEditorOffline({}, PRO_SUBSCRIPTION);
     await chooseStyle('Atlas');
-    await screen.findByText('Drag the photo to position it');
+    await screen.findByText('Tap Photo to use a picture of your own');
     await pressControl('Share');
     const [photo, contours] = await findCaptureImages();
 

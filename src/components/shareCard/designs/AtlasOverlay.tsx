@@ -128,9 +128,7 @@ function AtlasOverlay({ content, format }: OverlayProps): ReactNode {
         box={createRowBox(getBottom(header), routeEndY - getBottom(header), MARGIN + 4)}
       />
       <CardBox box={caption}>
-        <CardLabel size={9.5}>
-          {t('shareCard.card.climbed', { value: climb.value, unit: climb.unit })}
-        </CardLabel>
+        <CardLabel size={9.5}>{t('shareCard.card.climbed', { climb: climb.text })}</CardLabel>
       </CardBox>
       <AtlasProfile
         points={content.elevationProfile}

@@ -76,7 +76,7 @@ function PosterOverlay({ content, format }: OverlayProps): ReactNode {
   const numeral = createRowBox(getBottom(header) + 8, size * 0.84, MARGIN - 4);
   const lines = {
     x: MARGIN,
-    y: getBottom(numeral) + 2,
+    y: getBottom(numeral) + 4,
     width: lineSize * 7.2,
     height: lineSize * 4.5,
   };
