@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { MIN_ROAD_LENGTH_M } from '../../analysis/roads/buildRoad';
 import { findTwistiestRange } from '../../analysis/roads/findTwistiestRange';
@@ -9,15 +9,13 @@ import { useTrack } from '../../hooks/useDrives';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { Drive } from '../../models/drive';
-import { spacing } from '../../theme/tokens';
+import { radii, spacing } from '../../theme/tokens';
 import { EmptyView } from '../common/EmptyView';
 import { ErrorView } from '../common/ErrorView';
+import { LoadingPlaceholder } from '../common/LoadingPlaceholder';
 import { NavigationBar } from '../common/NavigationBar';
 import { Screen } from '../common/Screen';
-import { TrackStatus } from '../drive/TrackStatus';
-import { RoadEditor } from './RoadEditor';
-
-const PLACEHOLDER_HEIGHT = 360;
+import { MIN_MAP_HEIGHT, RoadEditor } from './RoadEditor';
 
 interface NewRoadProps {
   drive: Drive;
@@ -56,7 +54,24 @@ export function NewRoad({ drive, backIcon, onSaved }: NewRoadProps): ReactNode {
         />
       );
     }
-    return <TrackStatus query={trackQuery} height={PLACEHOLDER_HEIGHT} />;
+    return (
+      <View
+        accessible
+        role="progressbar"
+        aria-label={t('drives.track.loading')}
+        style={styles.placeholders}
+      >
+        <LoadingPlaceholder
+          height={MIN_MAP_HEIGHT}
+          radius={radii.card}
+          style={styles.mapPlaceholder}
+        />
+        <LoadingPlaceholder width="30%" height={34} />
+        <LoadingPlaceholder height={60} radius={radii.thumbnail} />
+        <LoadingPlaceholder width="55%" height={22} />
+        <LoadingPlaceholder height={56} radius={radii.pill} />
+      </View>
+    );
   }
 
   const header = (
@@ -83,4 +98,6 @@ const styles = StyleSheet.create({
   // The editor's panel extends under the home indicator.
   editor: { paddingBottom: 0 },
   status: { paddingTop: spacing.xl },
+  placeholders: { flexGrow: 1, gap: spacing.xl },
+  mapPlaceholder: { flexGrow: 1 },
 });

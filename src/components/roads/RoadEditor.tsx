@@ -22,7 +22,7 @@ import { RangeControls } from './RangeControls';
 import { RangeMap } from './RangeMap';
 import { RoadNameField } from './RoadNameField';
 
-const MIN_MAP_HEIGHT = 170;
+export const MIN_MAP_HEIGHT = 170;
 
 interface RoadEditorProps {
   drive: Drive;
