@@ -38,6 +38,11 @@ export function addDays(date: LocalDate, dayCount: number): LocalDate {
   return dayjs.utc(date).add(dayCount, 'day').format('YYYY-MM-DD');
 }
 
+/** An ISO 8601 UTC time that precedes the start of `date` in every time zone. */
+export function getTimestampBefore(date: LocalDate): string {
+  return new Date(addDays(date, -1)).toISOString();
+}
+
 export function countDaysBetween(startDate: LocalDate, endDate: LocalDate): number {
   return dayjs.utc(endDate).diff(dayjs.utc(startDate), 'day');
 }

@@ -1,3 +1,4 @@
+import { wrapDegrees } from '../analysis/geo';
 import type { Coordinate } from '../analysis/samples';
 
 export interface Point {
@@ -21,8 +22,7 @@ export function createProjection(
 
   function convertToPlane({ lat, lon }: Coordinate): Point {
     // Wrapping the difference keeps a route that crosses the antimeridian in one piece.
-    const lonOffset = ((lon - origin.lon + 540) % 360) - 180;
-    return { x: lonOffset * lonScale, y: origin.lat - lat };
+    return { x: wrapDegrees(lon - origin.lon) * lonScale, y: origin.lat - lat };
   }
 
   const min = { x: 0, y: 0 };

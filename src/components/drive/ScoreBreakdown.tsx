@@ -5,7 +5,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { computePointsPerHour } from '../../analysis/score';
 import type { DriveSummary, PenaltyCategory } from '../../analysis/types';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useIsCompactWindow } from '../../hooks/useIsCompactWindow';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { getScoreColor } from '../../theme/scoreBands';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
@@ -32,7 +32,7 @@ interface CategoryScoreProps {
 function CategoryScore({ category, score, pointsLost = null, movingTimeS }: CategoryScoreProps) {
   const { t } = useTranslation();
   const format = useFormatters();
-  const isCompact = useIsCompactWindow();
+  const isCompact = useIsNarrowScreen();
   const pointsPerHour =
     movingTimeS === undefined ? null : computePointsPerHour(pointsLost, movingTimeS);
 

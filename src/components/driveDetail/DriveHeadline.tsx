@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useFormatters } from '../../hooks/useFormatters';
-import { useIsCompactWindow } from '../../hooks/useIsCompactWindow';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import type { Drive } from '../../models/drive';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
@@ -30,7 +30,7 @@ export function DriveHeadline({
   const format = useFormatters();
   const { fontScale } = useWindowDimensions();
   const { startedAt, endedAt, timeZone } = drive;
-  const isCompact = useIsCompactWindow();
+  const isCompact = useIsNarrowScreen();
   const title = format.driveTitle(drive);
   const isTitleInline = title.length * fontScale <= MAX_INLINE_TITLE_LENGTH;
 
