@@ -1,23 +1,24 @@
-import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { PixelRatio, Text } from 'react-native';
 
 import { encodePolyline } from '../../analysis/polyline';
-import type { Me } from '../../api/types';
 import { RouteDrawing } from '../../components/route/RouteDrawing';
-import { addCar, addDrive, PRO_SUBSCRIPTION } from '../../../dev/testing/factories';
-import {
-  pickTestPhoto,
-  startPhone,
-  startSecondPhone,
-  TEST_PHOTO,
-  type TestPhone,
-} from '../../../dev/testing/testPhone';
+import { addDrive, PRO_SUBSCRIPTION } from '../../../dev/testing/factories';
+import { startPhone, startSecondPhone, TEST_PHOTO } from '../../../dev/testing/testPhone';
 import { pressControl, renderApp } from '../../../dev/testing/renderApp';
-
-type DriveOverrides = Parameters<typeof addDrive>[1];
+import {
+  chooseStyle,
+  exportCard,
+  findCaptureImages,
+  getPreview,
+  getPreviewPhoto,
+  HIDDEN,
+  openEditor,
+  openEditorOffline,
+  openEditorWithCarPhoto,
+} from '../../../dev/testing/shareCardEditor';
 
 const STYLE_NAMES = ['Classic', 'Ring', 'Print', 'Poster', 'Atlas'];
-const HIDDEN = { includeHiddenElements: true };
 const ROUTES = {
   polyline: [
     encodePolyline([
@@ -32,52 +33,6 @@ const ROUTES = {
     ]),
   ],
 };
-
-async function layOutPreview() {
-  const layout = { x: 0, y: 0, width: 350, height: 400 };
-  fireEvent(await screen.findByTestId('card-preview-area'), 'layout', { nativeEvent: { layout } });
-  await screen.findByLabelText(/ card: /);
-}
-
-async function openEditor(phone: TestPhone, overrides?: DriveOverrides) {
-  renderApp(phone, 'ShareCard', { driveId: await addDrive(phone.account, overrides) });
-  await layOutPreview();
-  return phone.device;
-}
-
-async function openEditorOffline(overrides?: DriveOverrides, me?: Partial<Me>) {
-  const phone = await startPhone(me);
-  phone.device.network.setOnline(false);
-  return openEditor(phone, overrides);
-}
-
-async function openEditorWithCarPhoto() {
-  const phone = await startPhone();
-  phone.device.network.setOnline(false);
-  const carId = await addCar(phone.account);
-  await phone.account.carPhotos.setPhoto(carId, await pickTestPhoto(phone));
-  await openEditor(phone, { carId });
-  await screen.findByText('Loading your photo…');
-}
-
-const getPreview = () => within(screen.getByLabelText(/ card: /));
-const getPreviewPhoto = () => getPreview().getByTestId('card-image', HIDDEN);
-
-async function findCaptureImages() {
-  const capture = await screen.findByTestId('card-capture', HIDDEN);
-  return within(capture).getAllByTestId('card-image', HIDDEN);
-}
-
-async function exportCard(buttonName: string) {
-  await pressControl(buttonName);
-  for (const image of await findCaptureImages()) fireEvent(image, 'display');
-  await waitFor(() => expect(screen.queryByTestId('card-capture', HIDDEN)).not.toBeOnTheScreen());
-}
-
-async function chooseStyle(name: string) {
-  await pressControl(new RegExp(`^${name}`), 'radio');
-  await screen.findByLabelText(new RegExp(`^${name} card: `));
-}
 
 afterEach(() => jest.restoreAllMocks());
 

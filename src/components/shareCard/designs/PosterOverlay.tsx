@@ -35,7 +35,7 @@ const LAYOUTS = {
     headerY: 50,
     numeralSize: 138,
     lineSize: 25,
-    photoY: 310,
+    photoY: 366,
     routeEndY: 436,
     focusY: 562,
     logoY: 584,
@@ -74,9 +74,11 @@ function PosterOverlay({ content, format }: OverlayProps): ReactNode {
   const header = createRowBox(headerY, 14, MARGIN);
   const size = fitNumeralSize([distance.value], header.width + 6, numeralSize);
   const numeral = createRowBox(getBottom(header) + 8, size * 0.84, MARGIN - 4);
+  // A comma descends below the digits.
+  const descent = distance.value.includes(',') ? size * 0.17 : 0;
   const lines = {
     x: MARGIN,
-    y: getBottom(numeral) + 4,
+    y: getBottom(numeral) + descent + 4,
     width: lineSize * 7.2,
     height: lineSize * 4.5,
   };
