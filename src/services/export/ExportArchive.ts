@@ -15,7 +15,9 @@ export class ExportArchive {
   constructor(private readonly yieldControl: YieldControl) {}
 
   async addText(path: string, text: string): Promise<void> {
-    const entry = new JSZip().file(path, text, { createFolders: false });
+    // jszip would encode the text in blocks, and corrupt a surrogate pair that spans two of them.
+    const bytes = new TextEncoder().encode(text);
+    const entry = new JSZip().file(path, bytes, { createFolders: false });
     await this.zip.loadAsync(await generateZipBytes(entry, this.yieldControl));
   }
 

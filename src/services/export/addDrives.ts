@@ -2,6 +2,7 @@ import { writeGpx } from '../../analysis/gpx/writeGpx';
 import { packTrack } from '../../analysis/track/packedTrack';
 import type { Drive, DriveListItem } from '../../models/drive';
 import { getLocalDate } from '../../utils/calendar';
+import { formatCarName } from '../../utils/formatCarName';
 import { explainFailure, type ExportContext } from './exportContext';
 
 const PAGE_SIZE = 200;
@@ -43,9 +44,7 @@ export async function addDrives(
 ): Promise<number> {
   const { account, archive } = context;
   const cars = await account.cars.listCars();
-  const carNames = new Map<string | null, string>(
-    cars.map((car) => [car.id, `${car.make} ${car.model}`]),
-  );
+  const carNames = new Map<string | null, string>(cars.map((car) => [car.id, formatCarName(car)]));
   // Each record is serialised at once, so that no single step grows with the history.
   const driveRecords: string[] = [];
   const momentRecords: string[] = [];
