@@ -2,6 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 
 import type { PickedDocument } from '../platform/files';
 import { importGpxFile, type ImportResult } from '../services/import/importGpxFile';
+import { reportBackgroundError } from '../services/reportBackgroundError';
 import { useAccountServices } from './useServices';
 
 export interface ImportItem {
@@ -48,7 +49,8 @@ export function useImport(): ImportControls {
     controller.current = new AbortController();
     const { signal } = controller.current;
     setPhase('picking');
-    const documents = await files.pickDocuments().catch(() => null);
+    const directory = `${account.cacheDirectory}/import`;
+    const documents = await files.pickDocuments(directory).catch(() => null);
     if (!documents) return setPhase('pickerFailed');
 
     const newItems = documents.map(({ name }): ImportItem => ({
@@ -60,6 +62,7 @@ export function useImport(): ImportControls {
     setPhase('importing');
     for (const [index, { id }] of newItems.entries())
       await importFile(id, documents[index], signal);
+    await files.deletePath(directory).catch(reportBackgroundError);
     setPhase('idle');
   }
 

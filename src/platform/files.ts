@@ -22,6 +22,9 @@ export interface FileStorage {
   deletePath(path: string): Promise<void>;
   /** Appends the file as a multipart field, in the form that this platform's HTTP stack accepts. */
   appendToForm(form: FormData, fieldName: string, path: string, mimeType: string): Promise<void>;
-  /** Opens the system picker; resolves to an empty list when cancelled. */
-  pickDocuments(): Promise<PickedDocument[]>;
+  /**
+   * Opens the system picker; resolves to an empty list when cancelled. Any copies of the chosen
+   * files are in `outputDirectory`, which the caller deletes.
+   */
+  pickDocuments(outputDirectory: string): Promise<PickedDocument[]>;
 }

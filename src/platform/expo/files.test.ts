@@ -56,5 +56,17 @@ test('appends a file to a form by URI, with the type that Android requires', asy
 test('returns no documents from a cancelled picker', async () => {
   jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: true, assets: null });
 
-  expect(await expoFiles.pickDocuments()).toEqual([]);
+  expect(await expoFiles.pickDocuments('cache/import')).toEqual([]);
+});
+
+test("moves the picker's copy of a document into the output directory", async () => {
+  await expoFiles.writeBytes('cache/picker/drive.gpx', BYTES);
+  const uri = expoFiles.getUri('cache/picker/drive.gpx');
+  const assets = [{ name: 'drive.gpx', uri, lastModified: 0 }];
+  jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: false, assets });
+
+  const [document] = await expoFiles.pickDocuments('cache/import');
+
+  expect([...(await document.readBytes())]).toEqual([1, 2, 3]);
+  expect(getFile('cache/picker/drive.gpx').exists).toBe(false);
 });

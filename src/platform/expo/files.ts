@@ -22,18 +22,27 @@ export const expoFiles: FileStorage = {
     form.append(fieldName, part as unknown as Blob);
   },
 
-  async pickDocuments() {
+  async pickDocuments(outputDirectory) {
     // No type filter: neither platform has a dependable MIME type for GPX.
     const { assets } = await getDocumentAsync({ multiple: true, copyToCacheDirectory: true });
-    return (assets ?? []).map(({ name, size, uri }) => {
-      const file = new File(uri);
-      return { name, sizeBytes: size ?? file.size, readBytes: () => file.bytes() };
-    });
+    return Promise.all(
+      (assets ?? []).map(async ({ name, size, uri }, index) => {
+        const file = await moveFile(uri, `${outputDirectory}/${index}`);
+        return { name, sizeBytes: size ?? file.size, readBytes: () => file.bytes() };
+      }),
+    );
   },
 };
 
 export function getFile(path: string): File {
   return new File(...resolvePath(path));
+}
+
+export async function moveFile(sourceUri: string, path: string): Promise<File> {
+  const file = getFile(path);
+  file.parentDirectory.create({ intermediates: true, idempotent: true });
+  await new File(sourceUri).move(file, { overwrite: true });
+  return file;
 }
 
 function createEmptyFile(path: string): File {

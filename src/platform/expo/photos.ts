@@ -7,7 +7,7 @@ import { PixelRatio, Platform } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 
 import { fitWithinEdge, type PhotoService } from '../photos';
-import { getFile } from './files';
+import { moveFile } from './files';
 
 const JPEG_QUALITY = 0.85;
 
@@ -21,9 +21,7 @@ export const expoPhotos: PhotoService = {
     const { uri, width, height } = await convertToJpeg(pickedFile.uri, maxEdgePx).finally(() =>
       pickedFile.delete(),
     );
-    const outputFile = getFile(outputPath);
-    outputFile.parentDirectory.create({ intermediates: true, idempotent: true });
-    await new File(uri).move(outputFile, { overwrite: true });
+    await moveFile(uri, outputPath);
     return { width, height };
   },
 
