@@ -5,7 +5,7 @@ import { migrateDatabase } from './migrations';
 import { runAtomically } from './runAtomically';
 
 /** `uploads` is any change to `pending_mutations`; `localEdits` is a new row that needs sending. */
-export type ChangeTopic = 'cars' | 'drives' | 'roads' | 'recordings' | 'uploads' | 'localEdits';
+export type ChangeTopic = 'cars' | 'drives' | 'roads' | 'uploads' | 'localEdits';
 
 export interface ChangeEvent {
   topics: ReadonlySet<ChangeTopic>;

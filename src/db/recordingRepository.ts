@@ -30,7 +30,6 @@ export function createRecordingRepository(database: Database): RecordingReposito
     createRecording: (recording) =>
       database.runTransaction(async (transaction) => {
         await insertRows(transaction, 'recordings', [{ ...recording }]);
-        transaction.markChanged('recordings');
       }),
 
     updateRecording: (id, changes) =>
@@ -39,9 +38,6 @@ export function createRecordingRepository(database: Database): RecordingReposito
       ),
 
     deleteRecording: (id) =>
-      database.runTransaction(async (transaction) => {
-        await deleteRows(transaction, 'recordings', { id });
-        transaction.markChanged('recordings');
-      }),
+      database.runTransaction((transaction) => deleteRows(transaction, 'recordings', { id })),
   };
 }

@@ -2,7 +2,6 @@ import { serializeTrack } from '../../analysis/track/trackBytes';
 import type { DriveAnalysis } from '../../analysis/types';
 import { createDriveRepository, type DriveRepository } from '../../db/driveRepository';
 import type { DriveFields, DriveOrigin } from '../../models/drive';
-import type { Unsubscribe } from '../../platform/subscription';
 import type { AccountScope } from '../account/accountScope';
 import { createYieldControl } from '../createYieldControl';
 
@@ -21,8 +20,6 @@ export interface NewDrive
 export interface DriveService extends DriveRepository {
   /** Stores the drive, its moments and its track in one transaction. Idempotent on `id`. */
   saveDrive(drive: NewDrive): Promise<void>;
-  /** The listener receives the ids of drives that were saved, imported or pulled. */
-  subscribeToNewDrives(listener: (driveIds: readonly string[]) => void): Unsubscribe;
 }
 
 export function createDriveService({ database, accountId, device }: AccountScope): DriveService {
@@ -49,10 +46,5 @@ export function createDriveService({ database, accountId, device }: AccountScope
       }));
       await repository.insertDrive(drive, moments, trackBytes);
     },
-
-    subscribeToNewDrives: (listener) =>
-      database.subscribe(({ newDriveIds }) => {
-        if (newDriveIds.length > 0) listener(newDriveIds);
-      }),
   };
 }
