@@ -13,6 +13,8 @@ from legato.core.log_format import JsonFormatter
 
 REQUEST_ID_HEADER = "X-Request-Id"
 REQUEST_ID_PATTERN = re.compile(r"[\w-]{1,64}", re.ASCII)
+# Below WARNING, these log client addresses and URLs that contain purchase tokens.
+QUIET_LOGGER_NAMES = ("flask-limiter", "urllib3")
 
 request_logger = logging.getLogger("legato.request")
 
@@ -33,11 +35,21 @@ def create_log_handler(stream: TextIO) -> logging.Handler:
 def configure_logging(log_level: str) -> None:
     logging.basicConfig(level=log_level, handlers=[create_log_handler(sys.stderr)])
     logging.captureWarnings(True)
+    for name in QUIET_LOGGER_NAMES:
+        logging.getLogger(name).setLevel(logging.WARNING)
 
 
 def register_request_logging(app: Flask) -> None:
     app.before_request(start_request)
     app.after_request(log_request)
+    app.logger.addFilter(remove_request_path)
+
+
+def remove_request_path(record: logging.LogRecord) -> bool:
+    """Flask's message for an unhandled exception names the path, which is an image's secret."""
+    if record.exc_info:
+        record.msg, record.args = "unhandled exception", ()
+    return True
 
 
 def start_request() -> None:

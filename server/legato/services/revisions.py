@@ -33,11 +33,15 @@ def allocate_revision(user_id: UUID) -> int:
     return allocate_revisions(user_id, 1)[0]
 
 
-def lock_user(user_id: UUID) -> User:
+def find_and_lock_user(user_id: UUID) -> User | None:
     """Lock the user's row until commit and return its current state."""
-    user = db.session.get(
+    return db.session.get(
         User, user_id, with_for_update={"key_share": True}, populate_existing=True
     )
+
+
+def lock_user(user_id: UUID) -> User:
+    user = find_and_lock_user(user_id)
     if user is None:
         raise AccountDeletedError
     return user

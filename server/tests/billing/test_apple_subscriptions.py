@@ -175,13 +175,15 @@ def test_refund_of_an_earlier_period_keeps_the_current_one(
     assert get_tier(account) == "pro"
 
 
-def test_grace_period_keeps_pro_through_a_restore(
-    app_store: FakeAppStore, client: FlaskClient
-) -> None:
-    account = create_account()
-    lapsed = {"expiresDate": YESTERDAY_MS, "appAccountToken": str(account.id)}
+def sign_lapsed_transaction(app_store: FakeAppStore, account: Account, **overrides: object) -> str:
+    return app_store.sign_transaction(
+        expiresDate=YESTERDAY_MS, appAccountToken=str(account.id), **overrides
+    )
+
+
+def send_grace_period(app_store: FakeAppStore, client: FlaskClient, account: Account) -> None:
     failed_renewal = app_store.create_notification(
-        app_store.sign_transaction(signedDate=YESTERDAY_MS, **lapsed),
+        sign_lapsed_transaction(app_store, account, signedDate=YESTERDAY_MS),
         "DID_FAIL_TO_RENEW",
         signedRenewalInfo=app_store.sign_payload(
             gracePeriodExpiresDate=get_epoch_ms(days_from_now=15)
@@ -189,7 +191,25 @@ def test_grace_period_keeps_pro_through_a_restore(
     )
     send_notification(client, failed_renewal)
 
-    submit_receipt(account, "apple", app_store.sign_transaction(**lapsed))
+
+def test_grace_period_keeps_pro_through_a_restore(
+    app_store: FakeAppStore, client: FlaskClient
+) -> None:
+    account = create_account()
+    send_grace_period(app_store, client, account)
+
+    submit_receipt(account, "apple", sign_lapsed_transaction(app_store, account))
+
+    assert get_pro_day_count(account) == 15
+
+
+def test_grace_period_delivered_after_a_restore_grants_pro(
+    app_store: FakeAppStore, client: FlaskClient
+) -> None:
+    account = create_account()
+    submit_receipt(account, "apple", sign_lapsed_transaction(app_store, account))
+
+    send_grace_period(app_store, client, account)
 
     assert get_pro_day_count(account) == 15
 

@@ -1,3 +1,4 @@
+import logging
 from uuid import uuid4
 
 import pytest
@@ -17,8 +18,10 @@ def create_subscriber(google_play: FakeGooglePlay) -> Account:
     return account
 
 
-def send_push(client: FlaskClient, kind: str = "subscriptionNotification") -> int:
-    body = create_push_body(**{kind: {"purchaseToken": "token"}})
+def send_push(
+    client: FlaskClient, kind: str = "subscriptionNotification", *, token: str = "token"
+) -> int:
+    body = create_push_body(**{kind: {"purchaseToken": token}})
     headers = {"Authorization": f"Bearer {create_push_token()}"}
     return client.post("/webhooks/google", data=body, headers=headers).status_code
 
@@ -74,6 +77,18 @@ def test_plan_change_keeps_the_same_account_on_pro(google_play: FakeGooglePlay) 
     submit_receipt(account, "google", "new-token")
 
     assert get_tier(account) == "pro"
+
+
+def test_replacement_bought_outside_the_app_keeps_pro_and_is_acknowledged(
+    google_play: FakeGooglePlay, client: FlaskClient
+) -> None:
+    account = create_subscriber(google_play)
+    google_play.set_subscription("new-token", linkedPurchaseToken="token")
+
+    send_push(client, token="new-token")
+
+    assert get_tier(account) == "pro"
+    assert google_play.acknowledged_tokens == ["token", "new-token"]
 
 
 def test_pending_payment_grants_pro_when_it_completes(
@@ -136,6 +151,30 @@ def test_failed_acknowledgement_is_retried(
     held_tasks.run_all()
 
     assert google_play.acknowledged_tokens == ["token"]
+
+
+def test_acknowledgement_that_google_refuses_is_not_enqueued_again(
+    google_play: FakeGooglePlay, held_tasks: HeldTasks
+) -> None:
+    google_play.failure_statuses["acknowledge_subscription"] = 410
+    create_subscriber(google_play)
+    held_tasks.run_all()
+
+    run_task("billing.enqueue_pending_work")
+
+    assert held_tasks.messages == []
+
+
+def test_debug_log_holds_no_purchase_token(
+    google_play: FakeGooglePlay, caplog: pytest.LogCaptureFixture
+) -> None:
+    caplog.set_level(logging.WARNING, "werkzeug")
+    caplog.set_level(logging.DEBUG)
+    google_play.set_subscription("secret-purchase-token")
+
+    submit_receipt(create_account(), "google", "secret-purchase-token")
+
+    assert "secret-purchase-token" not in caplog.text
 
 
 @pytest.mark.usefixtures("google_play")

@@ -8,11 +8,13 @@ from io import StringIO
 import pytest
 from flask.testing import FlaskClient
 
+from legato.api.v1 import media
 from legato.core.logs import create_log_handler
+from legato.core.settings import Settings
 from tests.support.accounts import create_account, create_client
 from tests.support.client import read_json
 from tests.support.factories import create_drive, upload_image
-from tests.support.sign_in import EMAIL, post_refresh, request_code, submit_code
+from tests.support.sign_in import EMAIL, post_code_request, post_refresh, request_code, submit_code
 
 
 @pytest.fixture
@@ -66,3 +68,25 @@ def test_logs_hold_no_route_or_image_url(log: StringIO) -> None:
 
     assert drive["polyline"][0] not in log.getvalue()
     assert image_url not in log.getvalue()
+
+
+def test_unexpected_failure_is_logged_without_the_path(
+    client: FlaskClient, log: StringIO, monkeypatch: pytest.MonkeyPatch
+) -> None:
+    image_url = upload_image(create_account())
+    monkeypatch.setattr(media, "send_image", lambda _: 1 / 0)
+
+    client.get(image_url)
+
+    assert "ZeroDivisionError" in log.getvalue()
+    assert image_url not in log.getvalue()
+
+
+def test_exceeded_rate_limit_is_logged_without_the_client_address(
+    client: FlaskClient, log: StringIO, settings: Settings
+) -> None:
+    settings.rate_limit_code_per_client = "1 per hour"
+    post_code_request(client)
+
+    assert post_code_request(client).status_code == 429
+    assert "127.0.0.1" not in log.getvalue()

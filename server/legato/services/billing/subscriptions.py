@@ -1,5 +1,6 @@
 """Applies the stores' statements to subscriptions, and subscriptions to `pro_expires_at`."""
 
+import logging
 from uuid import UUID
 
 from sqlalchemy import func, select, update
@@ -16,9 +17,11 @@ from legato.services.billing.verifier import (
     Purchase,
     ReceiptRefusedError,
 )
-from legato.services.revisions import lock_user
+from legato.services.revisions import find_and_lock_user, lock_user
 
 ACKNOWLEDGE_TASK = "billing.acknowledge_purchase"
+
+logger = logging.getLogger(__name__)
 
 
 def lock_subscriptions() -> None:
@@ -32,8 +35,7 @@ def lock_subscriptions() -> None:
 
 def claim_purchase(store: Store, purchase: Purchase, user: User) -> None:
     """Record `purchase` for the locked `user`. The record stands even when this then refuses."""
-    subscription = find_subscription(store, purchase.purchase_id)
-    owner_id = subscription.user_id if subscription else None
+    owner_id = find_owner_id(store, purchase.purchase_id)
     names_another_account = (purchase.account_id or str(user.id)).lower() != str(user.id)
     if names_another_account or owner_id not in (None, user.id):
         raise ReceiptRefusedError(RefusalReason.OTHER_ACCOUNT, "purchase has another owner")
@@ -42,8 +44,10 @@ def claim_purchase(store: Store, purchase: Purchase, user: User) -> None:
 
 def apply_store_update(store: Store, purchase: Purchase) -> None:
     """Record a notified `purchase`. Raises AccountDeletedError if its buyer no longer exists."""
-    subscription = find_subscription(store, purchase.purchase_id)
-    owner_id = (subscription and subscription.user_id) or parse_account_id(purchase)
+    owner_id = find_owner_id(store, purchase.purchase_id) or parse_account_id(purchase)
+    if owner_id is None and purchase.replaced_purchase_id:
+        # A plan change or re-signup made in the store names no account.
+        owner_id = find_owner_id(store, purchase.replaced_purchase_id)
     record_purchase(store, purchase, lock_user(owner_id) if owner_id else None)
 
 
@@ -56,6 +60,11 @@ def parse_account_id(purchase: Purchase) -> UUID | None:
 
 def find_subscription(store: Store, purchase_id: str) -> Subscription | None:
     return db.session.scalar(select(Subscription).filter_by(store=store, purchase_id=purchase_id))
+
+
+def find_owner_id(store: Store, purchase_id: str) -> UUID | None:
+    subscription = find_subscription(store, purchase_id)
+    return subscription.user_id if subscription else None
 
 
 def record_purchase(store: Store, purchase: Purchase, owner: User | None) -> Subscription:
@@ -78,18 +87,24 @@ def upsert_subscription(store: Store, purchase_id: str, purchase: Purchase) -> S
     subscription = find_subscription(store, purchase_id)
     if subscription is None:
         subscription = Subscription(store=store, purchase_id=purchase_id)
-    elif is_superseded(purchase, subscription):
-        return subscription
+        copy_purchase(purchase, subscription)
+    elif not is_superseded(purchase, subscription):
+        copy_purchase(purchase, subscription)
+    # Only notifications carry the grace period, and one can arrive before or after a restored
+    # receipt of the same billing period.
+    if purchase.grace_expires_at and purchase.purchased_at == subscription.purchased_at:
+        subscription.grace_expires_at = purchase.grace_expires_at
+    db.session.add(subscription)
+    db.session.flush()
+    return subscription
+
+
+def copy_purchase(purchase: Purchase, subscription: Subscription) -> None:
     subscription.product_id = purchase.product_id
     subscription.state = purchase.state
     subscription.purchased_at = purchase.purchased_at
     subscription.observed_at = purchase.observed_at
     subscription.expires_at = purchase.expires_at
-    # Only notifications carry the grace period, so a restored receipt must not erase it.
-    subscription.grace_expires_at = purchase.grace_expires_at or subscription.grace_expires_at
-    db.session.add(subscription)
-    db.session.flush()
-    return subscription
 
 
 def is_superseded(purchase: Purchase, subscription: Subscription) -> bool:
@@ -103,10 +118,7 @@ def end_replaced_subscription(store: Store, purchase_id: str, replacement: Purch
     """The row is created if it is missing, so that nobody can claim the purchase later."""
     subscription = find_subscription(store, purchase_id)
     subscription = subscription or upsert_subscription(store, purchase_id, replacement)
-    owner_id = subscription.user_id
-    owner = (
-        db.session.get(User, owner_id, with_for_update={"key_share": True}) if owner_id else None
-    )
+    owner = find_and_lock_user(subscription.user_id) if subscription.user_id else None
     db.session.execute(
         update(Subscription).filter_by(id=subscription.id).values(state=PurchaseState.REPLACED)
     )
@@ -140,7 +152,11 @@ def acknowledge_subscription(subscription_id: UUID) -> None:
     if subscription is None or not subscription.needs_acknowledgement:
         return
     verifier = get_verifiers()[subscription.store]
-    verifier.acknowledge_purchase(subscription.purchase_id, subscription.product_id)
+    try:
+        verifier.acknowledge_purchase(subscription.purchase_id, subscription.product_id)
+    except ReceiptRefusedError as error:
+        # The next receipt or notification sets the flag again if the store still expects one.
+        logger.warning("acknowledgement of subscription %s refused: %s", subscription_id, error)
     db.session.execute(
         update(Subscription).filter_by(id=subscription_id).values(needs_acknowledgement=False)
     )

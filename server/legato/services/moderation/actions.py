@@ -20,6 +20,7 @@ from legato.models.moderation import (
 from legato.models.user import User
 from legato.services.moderation.blocked_terms import build_pattern
 from legato.services.moderation.targets import Target, find_content
+from legato.services.revisions import find_and_lock_user
 from legato.services.social.content_hiding import set_comment_hidden, set_drive_hidden
 
 
@@ -88,7 +89,7 @@ def remove_blocked_term(moderator: Moderator, term_id: UUID) -> None:
 
 def lock_account(user_id: UUID) -> User:
     """Every action locks the affected user first, in the same order as account deletion."""
-    user = db.session.get(User, user_id, with_for_update={"key_share": True})
+    user = find_and_lock_user(user_id)
     if user is None:
         raise NotFoundError("account")
     return user
