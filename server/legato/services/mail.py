@@ -1,6 +1,8 @@
 import smtplib
 import ssl
+from contextlib import closing, suppress
 
+from email_validator import validate_email
 from flask import current_app
 from flask_mail import Connection, Message
 
@@ -29,8 +31,17 @@ class VerifiedConnection(Connection):
             raise
         return host
 
+    def __exit__(self, *_: object) -> None:
+        """A failed QUIT must neither fail an accepted message nor replace an earlier error."""
+        if self.host is not None:
+            with closing(self.host), suppress(OSError):
+                self.host.quit()
+
 
 def send_mail(recipient: str, subject: str, body: str) -> None:
     """Raises `OSError`, the base of every SMTP, TLS and socket error."""
+    # Flask-Mail's IDNA 2003 encoding would turn straße.de into strasse.de, another domain.
+    address = validate_email(recipient, check_deliverability=False)
+    ascii_recipient = f"{address.local_part}@{address.ascii_domain}"
     with VerifiedConnection(current_app.extensions["mail"]) as connection:
-        connection.send(Message(subject, recipients=[recipient], body=body))
+        connection.send(Message(subject, recipients=[ascii_recipient], body=body))

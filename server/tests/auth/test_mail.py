@@ -64,10 +64,29 @@ def test_silent_server_times_out(settings: Settings) -> None:
             send_mail(EMAIL, "Subject", "Body")
 
 
-def test_international_domain_receives_mail(client: FlaskClient, inbox: list[EmailMessage]) -> None:
-    post_code_request(client, "ada@bücher.example.com")
+@pytest.mark.parametrize(
+    ("label", "expected_label"), [("bücher", "xn--bcher-kva"), ("straße", "xn--strae-oqa")]
+)
+def test_international_domain_receives_mail(
+    client: FlaskClient, inbox: list[EmailMessage], label: str, expected_label: str
+) -> None:
+    post_code_request(client, f"ada@{label}.example.com")
 
-    assert [message["To"] for message in inbox] == ["ada@xn--bcher-kva.example.com"]
+    assert [message["To"] for message in inbox] == [f"ada@{expected_label}.example.com"]
+
+
+def test_delivered_code_works_when_the_server_drops_the_connection_on_quit(
+    client: FlaskClient,
+    inbox: list[EmailMessage],
+    smtp_server: FakeSmtpServer,
+    monkeypatch: pytest.MonkeyPatch,
+) -> None:
+    monkeypatch.setattr(smtp_server, "drops_connection_on_quit", True)
+
+    mailed_code = request_code(client, inbox)
+
+    assert len(inbox) == 1
+    assert submit_code(client, mailed_code).status_code == 200
 
 
 def test_temporary_refusal_fails_the_task_without_naming_the_recipient(

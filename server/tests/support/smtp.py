@@ -5,7 +5,7 @@ from ssl import SSLContext
 from typing import Self
 
 from aiosmtpd.controller import Controller
-from aiosmtpd.smtp import Envelope
+from aiosmtpd.smtp import SMTP, Envelope
 
 from tests.support.network import find_free_port
 
@@ -16,6 +16,7 @@ class FakeSmtpServer:
     def __init__(self, tls_context: SSLContext | None = None) -> None:
         self.messages: list[EmailMessage] = []
         self.recipient_reply = "250 OK"
+        self.drops_connection_on_quit = False
         self.port = find_free_port()
         self.controller = Controller(
             self, "127.0.0.1", self.port, ready_timeout=60, tls_context=tls_context
@@ -38,6 +39,11 @@ class FakeSmtpServer:
         content = envelope.original_content or b""
         self.messages.append(message_from_bytes(content, policy=policy.default))
         return "250 OK"
+
+    async def handle_QUIT(self, server: SMTP, _session: object, _envelope: object) -> str:  # noqa: N802
+        if self.drops_connection_on_quit and server.transport:
+            server.transport.close()
+        return "221 Bye"
 
 
 def read_code(message: EmailMessage) -> str:
