@@ -1,3 +1,4 @@
+import os
 from collections.abc import Callable
 from email.message import EmailMessage
 from functools import partial
@@ -90,6 +91,24 @@ def test_deletion_removes_only_the_accounts_files_when_one_is_already_missing(
     delete_account(account)
 
     assert {path.parent.name for path in list_media_files()} == {str(friend.id)}
+
+
+def test_deletion_removes_the_remaining_files_when_one_disappears_meanwhile(
+    monkeypatch: pytest.MonkeyPatch,
+) -> None:
+    account = create_account()
+    upload_image(account)
+    unlink = os.unlink
+
+    def unlink_after_another_request(path: str, *, dir_fd: int | None = None) -> None:
+        unlink(path, dir_fd=dir_fd)
+        raise FileNotFoundError(path)
+
+    monkeypatch.setattr(os, "unlink", unlink_after_another_request)
+
+    delete_account(account)
+
+    assert list_media_files() == []
 
 
 def test_deletion_corrects_other_users_counts(

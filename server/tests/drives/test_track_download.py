@@ -56,6 +56,17 @@ def test_sixteenth_newest_drive_needs_pro(url_template: str) -> None:
     assert read_error(account.client.get(url_template.format(**drive))) == (403, "pro_required")
 
 
+@pytest.mark.parametrize("url_template", URL_TEMPLATES)
+def test_locked_track_stays_locked_when_a_newer_drive_refers_to_it(url_template: str) -> None:
+    account = create_account()
+    track_url = create_oldest_drive(account, newer_drive_count=15)["trackUrl"]
+    started_at = DEFAULT_STARTED_AT + timedelta(days=1)
+
+    drive = create_drive(account, started_at=started_at, trackUrl=track_url)
+
+    assert read_error(account.client.get(url_template.format(**drive))) == (403, "pro_required")
+
+
 def test_upgrade_unlocks_older_drives_at_once() -> None:
     account = create_account()
     drive = create_oldest_drive(account, newer_drive_count=15)

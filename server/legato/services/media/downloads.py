@@ -3,7 +3,7 @@
 from pathlib import Path
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import bindparam, select
 
 from legato.core.errors import NotFoundError
 from legato.core.extensions import db
@@ -13,6 +13,10 @@ from legato.models.media import Media
 from legato.services.authentication import CurrentUser
 from legato.services.entitlements import require_unlocked_drive
 from legato.services.media.storage import FileVariant, get_file_path
+
+IS_OWN_DRIVE = Drive.owner_id == bindparam("owner_id")
+SELECT_TRACK_ID = select(Drive.track_id).where(IS_OWN_DRIVE, Drive.id == bindparam("drive_id"))
+SELECT_DRIVE_IDS = select(Drive.id).where(IS_OWN_DRIVE, Drive.track_id == bindparam("track_id"))
 
 
 def locate_image(media_id: UUID, variant: FileVariant) -> Path:
@@ -26,18 +30,19 @@ def locate_image(media_id: UUID, variant: FileVariant) -> Path:
 
 
 def locate_track(user: CurrentUser, media_id: UUID) -> Path:
-    return locate_track_of_drive(user, Drive.track_id == media_id)
+    """Each drive is checked, so that attaching a locked track to a new one does not unlock it."""
+    parameters = {"owner_id": user.id, "track_id": media_id}
+    drive_ids = db.session.connection().scalars(SELECT_DRIVE_IDS, parameters).all()
+    if not drive_ids:
+        raise NotFoundError("track")
+    for drive_id in drive_ids:
+        require_unlocked_drive(user, drive_id)
+    return get_file_path(user.id, media_id, FileVariant.TRACK)
 
 
 def locate_drive_track(user: CurrentUser, drive_id: UUID) -> Path:
-    return locate_track_of_drive(user, Drive.id == drive_id)
-
-
-def locate_track_of_drive(user: CurrentUser, condition: ColumnElement[bool]) -> Path:
-    drive = db.session.execute(
-        select(Drive.id, Drive.track_id).where(Drive.owner_id == user.id, condition)
-    ).first()
-    if drive is None or drive.track_id is None:
+    parameters = {"owner_id": user.id, "drive_id": drive_id}
+    track_id = db.session.connection().scalar(SELECT_TRACK_ID, parameters)
+    if track_id is None:
         raise NotFoundError("track")
-    require_unlocked_drive(user, drive.id)
-    return get_file_path(user.id, drive.track_id, FileVariant.TRACK)
+    return locate_track(user, track_id)

@@ -43,5 +43,9 @@ def delete_media_files(owner_id: UUID, media_id: UUID) -> None:
 
 
 def delete_owner_files(owner_id: UUID) -> None:
+    """Not `shutil.rmtree`, which stops at a file that another request has just deleted."""
+    directory = get_owner_directory(owner_id)
     with suppress(FileNotFoundError):
-        shutil.rmtree(get_owner_directory(owner_id))
+        for path in directory.iterdir():
+            path.unlink(missing_ok=True)
+        directory.rmdir()
