@@ -13,7 +13,7 @@ from werkzeug.exceptions import HTTPException, MethodNotAllowed, RequestEntityTo
 
 from legato.core.errors import ApiError, ErrorCode
 from legato.core.extensions import limiter
-from legato.core.http import BYTES_PER_MB
+from legato.core.http import BYTES_PER_MB, discard_body_after
 from legato.schemas.base import ErrorResponse
 
 MAX_REPORTED_FIELD_COUNT = 20
@@ -69,7 +69,9 @@ def render_rate_limit_error(error: RateLimitExceeded) -> Response:
 def render_body_size_error(_: RequestEntityTooLarge) -> Response:
     limit_mb = (request.max_content_length or 0) // BYTES_PER_MB
     message = f"The request body exceeds the limit of {limit_mb} MB."
-    return render_api_error(ApiError(ErrorCode.PAYLOAD_TOO_LARGE, 413, message))
+    response = render_api_error(ApiError(ErrorCode.PAYLOAD_TOO_LARGE, 413, message))
+    discard_body_after(response)
+    return response
 
 
 def render_database_error(error: DBAPIError) -> Response:

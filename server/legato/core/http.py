@@ -1,10 +1,13 @@
 """HTTP behaviour common to the API and the web pages."""
 
+from contextlib import suppress
+
 from flask import Response, request
 from flask.json.provider import DefaultJSONProvider
 
 BYTES_PER_MB = 1024 * 1024
 MAX_JSON_BODY_BYTES = 4 * BYTES_PER_MB
+DISCARD_CHUNK_BYTES = 64 * 1024
 
 DEFAULT_HEADERS = {
     "Cache-Control": "no-store",
@@ -30,6 +33,24 @@ def reject_oversized_chunked_json() -> None:
     if request.is_json and request.content_length is None:
         request.get_data()
         request.stream.read(1)
+
+
+def discard_body_after(response: Response) -> None:
+    """Read the rest of the request's body once `response` is sent.
+
+    Most clients read no response before they have sent the whole body, and gunicorn discards it
+    in 1 KB reads, which takes seconds for a large one.
+    """
+    stream = request.input_stream
+
+    def discard_body() -> None:
+        with suppress(OSError):
+            while stream.read(DISCARD_CHUNK_BYTES):
+                pass
+
+    # Without this flag, the stream is the raw socket and has no end.
+    if request.environ.get("wsgi.input_terminated"):
+        response.call_on_close(discard_body)
 
 
 def add_security_headers(response: Response) -> Response:
