@@ -1,13 +1,23 @@
 """Configuration, read from environment variables named like the fields in upper case."""
 
 from pathlib import Path
-from typing import Literal
+from typing import Annotated, Literal
 
 from flask import current_app
-from pydantic import BaseModel, Field, FilePath, SecretStr, field_validator
+from limits import parse_many
+from pydantic import AfterValidator, BaseModel, Field, FilePath, SecretStr, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 SETTINGS_CONFIG_KEY = "LEGATO_SETTINGS"
+
+
+def require_valid_rate_limit(rate_limit: str) -> str:
+    """Flask-Limiter would log a malformed limit and then serve the route without any."""
+    parse_many(rate_limit)
+    return rate_limit
+
+
+RateLimitText = Annotated[str, AfterValidator(require_valid_rate_limit)]
 
 
 class AppleSettings(BaseModel):
@@ -62,16 +72,16 @@ class Settings(BaseSettings):
     # False only where the pages are served without TLS, as on a developer's machine.
     admin_cookie_secure: bool = True
 
-    rate_limit_code_per_address: str = "5 per 15 minutes;20 per day"
-    rate_limit_code_per_client: str = "30 per hour"
-    rate_limit_sign_in: str = "60 per hour"
-    rate_limit_refresh: str = "600 per minute"
-    rate_limit_write: str = "10000 per hour"
-    rate_limit_upload: str = "5000 per hour"
-    rate_limit_search: str = "120 per minute"
-    rate_limit_report: str = "30 per hour"
-    rate_limit_receipt: str = "120 per hour"
-    rate_limit_admin_sign_in: str = "10 per 15 minutes"
+    rate_limit_code_per_address: RateLimitText = "5 per 15 minutes;20 per day"
+    rate_limit_code_per_client: RateLimitText = "30 per hour"
+    rate_limit_sign_in: RateLimitText = "60 per hour"
+    rate_limit_refresh: RateLimitText = "600 per minute"
+    rate_limit_write: RateLimitText = "10000 per hour"
+    rate_limit_upload: RateLimitText = "5000 per hour"
+    rate_limit_search: RateLimitText = "120 per minute"
+    rate_limit_report: RateLimitText = "30 per hour"
+    rate_limit_receipt: RateLimitText = "120 per hour"
+    rate_limit_admin_sign_in: RateLimitText = "10 per 15 minutes"
 
     @field_validator("database_url")
     @classmethod

@@ -8,6 +8,7 @@ from typing import ParamSpec
 from celery import Celery
 from celery.signals import setup_logging
 from flask import Flask
+from kombu import Queue
 from sqlalchemy.exc import OperationalError
 
 from legato.core.settings import Settings
@@ -18,6 +19,9 @@ TASK_TIME_LIMIT_S = 10 * 60
 MAX_RETRY_COUNT = 8
 # Work that is still undone after this long is assumed to have lost its message.
 REENQUEUE_DELAY = timedelta(seconds=30)
+# A worker takes from its queues in turn, so a sign-in code never waits for a backlog of tracks.
+DEFAULT_QUEUE_NAME = "celery"
+SIGN_IN_QUEUE_NAME = "sign_in"
 
 P = ParamSpec("P")
 
@@ -48,6 +52,10 @@ def configure_task_queue(app: Flask, settings: Settings) -> None:
         task_acks_late=True,
         task_ignore_result=True,
         task_publish_retry=False,
+        task_queues=[
+            Queue(name, routing_key=name) for name in (DEFAULT_QUEUE_NAME, SIGN_IN_QUEUE_NAME)
+        ],
+        task_routes={"sign_in.*": {"queue": SIGN_IN_QUEUE_NAME}},
         task_time_limit=TASK_TIME_LIMIT_S,
         worker_enable_remote_control=False,
         worker_prefetch_multiplier=1,

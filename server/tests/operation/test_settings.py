@@ -26,3 +26,9 @@ def test_any_postgresql_scheme_selects_psycopg(scheme: str) -> None:
 def test_other_database_url_is_refused(database_url: str) -> None:
     with pytest.raises(ValidationError, match="postgresql://"):
         DevSettings(database_url=database_url)
+
+
+@pytest.mark.parametrize("rate_limit", ["60/hr", "many"])
+def test_malformed_rate_limit_is_refused(rate_limit: str) -> None:
+    with pytest.raises(ValidationError, match="rate_limit_sign_in"):
+        DevSettings(rate_limit_sign_in=rate_limit)
