@@ -25,8 +25,14 @@ export function App({ device, onServicesReady }: AppProps): ReactNode {
 
   useEffect(() => {
     const createdServices = createAppServices(device);
-    publishServices(createdServices);
-    return () => void createdServices.dispose();
+    let isDisposed = false;
+    void createdServices.session.waitUntilRestored().then(() => {
+      if (!isDisposed) publishServices(createdServices);
+    });
+    return () => {
+      isDisposed = true;
+      void createdServices.dispose();
+    };
   }, [device]);
 
   if (!services || (!areFontsLoaded && !fontError)) return null;

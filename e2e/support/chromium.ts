@@ -4,9 +4,10 @@ import path from 'node:path';
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 export function findChromium(): string {
+  const searchPath: string = process.env.PATH ?? '';
   const executablePath =
     process.env.CHROMIUM_PATH ??
-    (process.env.PATH ?? '')
+    searchPath
       .split(path.delimiter)
       .flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)))
       .find((candidate) => existsSync(candidate));
