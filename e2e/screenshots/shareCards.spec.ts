@@ -5,6 +5,7 @@ import { simulateCruise, simulateManoeuvres } from '../../dev/simulator/scenario
 import { simulateDrive } from '../../dev/simulator/simulateDrive';
 import { analyzeDrive } from '../../src/analysis/analyzeDrive';
 import type { Recording } from '../../src/analysis/samples';
+import { NO_SCORES } from '../../src/analysis/score';
 import type { DriveSummary } from '../../src/analysis/types';
 import type { NewDrive } from '../../src/services/drives/driveService';
 import { signUp } from '../support/accounts';
@@ -39,6 +40,10 @@ const EDGE_CASES: Record<string, Scenario> = {
     title: 'The long way home over Großglockner, with every hairpin and a stop for coffee!!!',
     carModel: 'LC 500 Convertible Inspiration Series',
     summary: { distanceM: 1_234_500, cornerCount: 1480, elevGainM: 12_340 },
+  },
+  'unscored-long': {
+    createRecording: () => simulateDrive({ routeIndex: 3 }),
+    summary: { ...NO_SCORES, unscoredReason: 'noSpeedData', distanceM: 1_234_500 },
   },
   'loop-braking-only': {
     createRecording: () =>

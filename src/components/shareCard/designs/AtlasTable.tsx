@@ -7,12 +7,21 @@ import { CardBox } from '../CardBox';
 import { useCardScale } from '../CardContext';
 import type { Box } from '../cardDesign';
 import { CardStatisticView } from '../CardStatisticView';
+import { fitNumeralSize } from '../fitNumeralSize';
 
+const PADDING_AND_UNIT_WIDTH = 46;
 export const RULE_COLOR = applyOpacity(fixedColors.white, 0.28);
 
 export function AtlasTable({ rows, box }: { rows: CardStatistic[][]; box: Box }): ReactNode {
   const scale = useCardScale();
-  const numeralSize = (box.height / rows.length) * 0.41;
+  const maxNumeralWidth = box.width / rows[0].length - PADDING_AND_UNIT_WIDTH;
+  const maxNumeralSize = (box.height / rows.length) * 0.41;
+  const numeralSize = Math.min(
+    ...rows
+      .flat()
+      .filter(({ isPhrase }) => !isPhrase)
+      .map(({ value }) => fitNumeralSize([value], maxNumeralWidth, maxNumeralSize)),
+  );
 
   return (
     <CardBox box={box}>

@@ -35,7 +35,7 @@ const LAYOUTS = {
     headerY: 50,
     numeralSize: 138,
     lineSize: 25,
-    photoY: 366,
+    photoY: 380,
     routeEndY: 436,
     focusY: 562,
     logoY: 584,
