@@ -12,7 +12,7 @@ test.each([
   ['GMT+1000', 'Etc/GMT-10'],
   ['GMT+530', 'Etc/GMT-5'],
 ])('reports the system time zone %p as the IANA name %p', (timeZone, expectedName) => {
-  jest.mocked(getCalendars).mockReturnValue([{ timeZone }] as ReturnType<typeof getCalendars>);
+  jest.mocked(getCalendars).mockReturnValue([{ timeZone }] as never);
 
   expect(expoClock.getTimeZone()).toBe(expectedName);
 });
