@@ -87,7 +87,8 @@ test('empty states, problems and sheets', async ({ page }) => {
   await pressButton(page, 'Save road');
   await dragElement(getSliderHandle(page, 'Start'), -350);
   await captureScreen(page, 'road-new-gap');
-  await dragElement(getSliderHandle(page, 'End'), -308);
+  await dragElement(getSliderHandle(page, 'End'), -335);
+  await expect(getVisibleText(page, /Move the ends/)).toBeVisible();
   await captureScreen(page, 'road-new-too-short');
   await dragElement(getSliderHandle(page, 'End'), 308);
   await dragElement(getSliderHandle(page, 'Start'), 130);
