@@ -106,7 +106,7 @@ test('a new drive appears in view at the top of the feed', async ({ page }) => {
 
   await saveDrives(page, [{ durationS: 120, fields: { title: 'Just finished' } }]);
 
-  await expect(getVisibleText(page, 'Just finished')).toBeInViewport();
+  await expect(getButton(page, /^Just finished by /)).toBeInViewport({ ratio: 1 });
 });
 
 test('a sent comment scrolls into view below a long thread', async ({ page }) => {

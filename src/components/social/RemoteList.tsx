@@ -17,6 +17,7 @@ type ForwardedProps<Item> = Pick<
   | 'ItemSeparatorComponent'
   | 'ListHeaderComponent'
   | 'maintainVisibleContentPosition'
+  | 'onScroll'
 >;
 
 interface RemoteListProps<Item> extends ForwardedProps<Item>, Omit<RemoteFallbackProps, 'state'> {

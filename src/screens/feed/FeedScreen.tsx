@@ -12,14 +12,12 @@ import { Screen } from '../../components/common/Screen';
 import { DriveCard } from '../../components/feed/DriveCard';
 import { DriveCardPlaceholders } from '../../components/feed/DriveCardPlaceholders';
 import { FeedHeader } from '../../components/feed/FeedHeader';
+import { useRevealNewItems } from '../../components/feed/useRevealNewItems';
 import { RouteArtwork } from '../../components/route/RouteArtwork';
 import { RemoteList } from '../../components/social/RemoteList';
 import { useFeed } from '../../hooks/social/usePosts';
 import type { ScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme/tokens';
-
-/** New drives do not move the card being read, but they scroll into view at the top of the list. */
-const SCROLL_ANCHORING = { autoscrollToTopThreshold: spacing.huge };
 
 const renderCard = ({ item }: { item: PostCard }) => <DriveCard post={item} />;
 
@@ -31,6 +29,7 @@ export function FeedScreen({ navigation }: ScreenProps<'Feed'>): ReactNode {
   const { t } = useTranslation();
   const feed = useFeed();
   const listRef = useRef<FlashListRef<PostCard>>(null);
+  const handleScroll = useRevealNewItems(listRef, feed.items.at(0)?.id);
   useScrollToTop(listRef);
 
   return (
@@ -42,7 +41,8 @@ export function FeedScreen({ navigation }: ScreenProps<'Feed'>): ReactNode {
         renderItem={renderCard}
         keyExtractor={(post) => post.id}
         ItemSeparatorComponent={CardSeparator}
-        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        maintainVisibleContentPosition={{ disabled: false }}
+        onScroll={handleScroll}
         errorTitle={t('feed.error')}
         placeholder={<DriveCardPlaceholders />}
         empty={
