@@ -24,6 +24,15 @@ def upgrade() -> None:
         sa.UniqueConstraint("pattern", name=op.f("uq_blocked_terms_pattern")),
     )
     op.create_table(
+        "deletion_markers",
+        sa.Column("user_id_hash", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("user_id_hash", name=op.f("pk_deletion_markers")),
+    )
+    op.create_index(
+        op.f("ix_deletion_markers_expires_at"), "deletion_markers", ["expires_at"], unique=False
+    )
+    op.create_table(
         "moderators",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("username", sa.Text(), nullable=False),
@@ -818,4 +827,5 @@ def downgrade() -> None:
     op.drop_table("store_notifications")
     op.drop_table("sign_in_challenges")
     op.drop_table("moderators")
+    op.drop_table("deletion_markers")
     op.drop_table("blocked_terms")
