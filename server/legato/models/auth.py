@@ -32,3 +32,13 @@ class UserSession(Base):
     rotated_at: Mapped[datetime]
     expires_at: Mapped[datetime] = mapped_column(index=True)
     created_at: Mapped[CreatedAt]
+
+
+class DeletionMarker(Base):
+    """Distinguishes a deleted account from one that this database never had."""
+
+    __tablename__ = "deletion_markers"
+
+    user_id_hash: Mapped[str] = mapped_column(primary_key=True)
+    # No token of the account is valid after this time.
+    expires_at: Mapped[datetime] = mapped_column(index=True)
