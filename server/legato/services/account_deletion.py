@@ -10,6 +10,7 @@ from legato.core.transactions import run_after_commit
 from legato.models.auth import SignInChallenge
 from legato.models.user import User
 from legato.services.billing.subscriptions import detach_refunded_subscriptions
+from legato.services.deletion_markers import create_deletion_marker
 from legato.services.media.storage import delete_owner_files
 from legato.services.revisions import lock_user
 from legato.services.social.counters import remove_user_reactions
@@ -32,4 +33,5 @@ def delete_account(user_id: UUID) -> None:
     remove_user_reactions(user_id)
     detach_refunded_subscriptions(user_id)
     db.session.execute(delete(User).filter_by(id=user_id))
+    create_deletion_marker(user_id)
     run_after_commit(partial(delete_owner_files, user_id))

@@ -10,10 +10,11 @@ from flask_jwt_extended.exceptions import JWTExtendedException
 from jwt import PyJWTError
 from sqlalchemy import and_, bindparam, select
 
-from legato.core.errors import AccountDeletedError, ApiError, ErrorCode, UnauthorizedError
+from legato.core.errors import ApiError, ErrorCode, UnauthorizedError
 from legato.core.extensions import db
 from legato.models.auth import UserSession
 from legato.models.user import User
+from legato.services.deletion_markers import build_missing_session_error
 
 SESSION_CLAIM = "sid"
 
@@ -69,11 +70,8 @@ def authenticate_access_token(token: str, *, allow_suspended: bool = False) -> C
     claims = read_token(token, "access")
     parameters = {"user_id": claims.user_id, "session_id": claims.session_id}
     row = db.session.connection().execute(SELECT_USER_AND_SESSION, parameters).first()
-    # Only this server signs tokens, so a valid one without a user outlived its account.
-    if row is None:
-        raise AccountDeletedError
-    if row.session_id is None:
-        raise UnauthorizedError("The session has been revoked.")
+    if row is None or row.session_id is None:
+        raise build_missing_session_error(claims.user_id)
     if row.suspended_at is not None and not allow_suspended:
         raise ApiError(ErrorCode.ACCOUNT_SUSPENDED, 403, "The account is suspended.")
     return CurrentUser(

@@ -7,14 +7,14 @@ from flask_jwt_extended import create_access_token, create_refresh_token
 from sqlalchemy import delete
 
 from legato.core.clock import get_utc_now
-from legato.core.errors import AccountDeletedError, UnauthorizedError
+from legato.core.errors import UnauthorizedError
 from legato.core.extensions import db
 from legato.core.settings import get_settings
 from legato.core.transactions import commit_transaction
 from legato.models.auth import UserSession
-from legato.models.user import User
 from legato.schemas.auth import TokenPair
 from legato.services.authentication import SESSION_CLAIM, read_token
+from legato.services.deletion_markers import build_missing_session_error
 
 
 def create_session(user_id: UUID) -> TokenPair:
@@ -28,9 +28,7 @@ def refresh_session(refresh_token: str) -> TokenPair:
     claims = read_token(refresh_token, "refresh")
     session = db.session.get(UserSession, claims.session_id, with_for_update=True)
     if session is None:
-        if db.session.get(User, claims.user_id) is None:
-            raise AccountDeletedError
-        raise UnauthorizedError("The session has been revoked.")
+        raise build_missing_session_error(claims.user_id)
 
     if claims.jti == session.refresh_jti:
         rotate_refresh_token(session)

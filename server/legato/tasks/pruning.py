@@ -4,6 +4,7 @@ from sqlalchemy import inspect, text
 
 from legato.core.extensions import db
 from legato.core.task_queue import define_task
+from legato.services.deletion_markers import delete_expired_markers
 from legato.services.media.pruning import prune_orphaned_files, prune_unreferenced_media
 from legato.services.sessions import delete_expired_sessions
 from legato.services.sign_in import delete_expired_challenges
@@ -13,6 +14,7 @@ from legato.services.sign_in import delete_expired_challenges
 def prune_credentials() -> None:
     delete_expired_challenges()
     delete_expired_sessions()
+    delete_expired_markers()
 
 
 @define_task("pruning.prune_media", interval=timedelta(hours=6))

@@ -30,7 +30,13 @@ from tests.support.sign_in import post_code_request, post_refresh, request_code,
 from tests.support.social import get_comment_url, get_post, get_profile
 from tests.support.tasks import HeldTasks, run_task
 
-TABLES_WITHOUT_ACCOUNT_DATA = {"moderators", "blocked_terms", "store_notifications"}
+# These hold no id, address or nickname of a live account. They are searched like the others.
+TABLES_WITHOUT_ACCOUNT_DATA = {
+    "moderators",
+    "blocked_terms",
+    "store_notifications",
+    "deletion_markers",
+}
 RACE_REPETITION_COUNT = 5
 
 

@@ -24,7 +24,7 @@ EXPORTED_TABLES = {
     "media",
 }
 DERIVED_OR_TRANSIENT_TABLES = {"leaderboard_totals", "sign_in_challenges", "socket_connections"}
-OPERATOR_TABLES = {"moderators", "blocked_terms", "store_notifications"}
+OPERATOR_TABLES = {"moderators", "blocked_terms", "store_notifications", "deletion_markers"}
 
 
 @pytest.fixture

@@ -44,6 +44,7 @@ INSERT INTO socket_connections (socket_id, user_id, session_id, expires_at, watc
 INSERT INTO subscriptions (id, user_id, store, purchase_id, product_id, state, purchased_at, observed_at, expires_at, grace_expires_at, needs_acknowledgement) VALUES ('20eb9662-7756-48e7-a6af-c6d57a5bbf2d', 'a1afae5f-cb87-4af4-a54c-fd5ceb9126c6', 'apple', 'fake:legato.pro.annual:a1afae5f-cb87-4af4-a54c-fd5ceb9126c6', 'legato.pro.annual', 'active', '2027-01-10 06:45:33.433701+00', '2027-01-10 06:45:33.433701+00', '2028-01-10 06:45:33.433701+00', NULL, false);
 INSERT INTO tombstones (owner_id, entity_type, entity_id, revision) VALUES ('a1afae5f-cb87-4af4-a54c-fd5ceb9126c6', 'road', '6747fa97-76b8-444e-b1bb-fbf58648fb2f', 6);
 INSERT INTO store_notifications (id, store, notification_id, payload, created_at) VALUES ('0c7d1f0e-5a43-4b1e-9d55-6f3f2b8a7c11', 'apple', 'notification-1', NULL, '2027-01-10 06:45:35+00');
+INSERT INTO deletion_markers (user_id_hash, expires_at) VALUES ('374708fff7719dd5979ec875d56cd2286f6d3cf7ec317a3b25632aab28ec37bb', '2027-04-10 07:00:00+00');
 
 SET CONSTRAINTS ALL IMMEDIATE;
 ALTER TABLE users ALTER CONSTRAINT fk_users_avatar_id NOT DEFERRABLE;
