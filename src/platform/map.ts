@@ -42,6 +42,8 @@ export interface MapProps {
   markers: MapMarker[];
   /** The map animates to fit each new viewport object, so memoise it. */
   viewport: MapViewport;
+  /** Raises the provider's logo and legal link from the bottom edge, in points. */
+  attributionInset?: number;
   colorScheme: 'light' | 'dark';
   colors: MapColors;
   isInteractive: boolean;

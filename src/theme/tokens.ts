@@ -21,6 +21,9 @@ export const radii = {
 
 export const durationsMs = { fast: 100, normal: 200, slow: 300 } as const;
 
+/** After a save the route draws, and then the score ring fills. Each takes this long. */
+export const SCORE_REVEAL_DURATION_MS = 600;
+
 export const spring = { damping: 15, stiffness: 150, mass: 1 } as const;
 
 export const MIN_TOUCH_SIZE = 44;

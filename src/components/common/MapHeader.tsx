@@ -3,7 +3,10 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '../../theme/tokens';
+import { AttributionInsetContext } from '../route/AttributionInsetContext';
 import { EdgeFade } from './EdgeFade';
+
+const BOTTOM_FADE_HEIGHT = spacing.xxl;
 
 /** Blends a map into the top of a screen, under the status bar. */
 export function MapHeader({
@@ -17,10 +20,9 @@ export function MapHeader({
 
   return (
     <View style={{ height }}>
-      {children}
+      <AttributionInsetContext value={BOTTOM_FADE_HEIGHT}>{children}</AttributionInsetContext>
       <EdgeFade edge="top" height={insets.top + spacing.xxxl} />
-      {/* Short, because the map provider's attribution is near this edge. */}
-      <EdgeFade edge="bottom" height={spacing.xxl} />
+      <EdgeFade edge="bottom" height={BOTTOM_FADE_HEIGHT} />
     </View>
   );
 }

@@ -7,23 +7,24 @@ import { getScoreBand } from '../../analysis/score';
 import { useEntranceProgress } from '../../hooks/useEntranceProgress';
 import { getScoreColor } from '../../theme/scoreBands';
 import { useTheme } from '../../theme/ThemeProvider';
+import { SCORE_REVEAL_DURATION_MS } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { Numeral } from '../common/Numeral';
 
-const FILL_DURATION_MS = 600;
 const MIN_LABELLED_SIZE = 100;
 
 interface ScoreRingProps {
   score: number;
   size?: number;
-  /** Fills the ring and counts up on mounting. */
+  /** Fills the ring and counts up, once the route above it has drawn. */
   isAnimated?: boolean;
 }
 
 export function ScoreRing({ score, size = 44, isAnimated = false }: ScoreRingProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const shownScore = score * useEntranceProgress(isAnimated, FILL_DURATION_MS);
+  const shownScore =
+    score * useEntranceProgress(isAnimated, SCORE_REVEAL_DURATION_MS, SCORE_REVEAL_DURATION_MS);
   const color = getScoreColor(score);
   const band = t(`common.scoreBand.${getScoreBand(score)}`);
   const hasLabels = size >= MIN_LABELLED_SIZE;

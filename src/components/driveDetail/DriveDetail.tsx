@@ -80,6 +80,7 @@ export function DriveDetail({ drive, moments, isScoreAnimated }: DriveDetailProp
           moments={moments}
           selectedMoment={selectedMoment}
           onSelect={showMoment}
+          isAnimated={isScoreAnimated}
         />
         <View collapsable={false} style={selectedMoment && styles.hiddenSections}>
           <DriveSections

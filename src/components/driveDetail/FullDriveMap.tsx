@@ -10,6 +10,7 @@ import { FloatingBar } from '../common/FloatingBar';
 import { MomentMap } from '../moments/MomentMap';
 import { MomentSheet, useHeightAboveMomentSheet } from '../moments/MomentSheet';
 import { useMomentSelection } from '../moments/useMomentSelection';
+import { AttributionInsetContext } from '../route/AttributionInsetContext';
 
 const SIDE_MARGIN = 52;
 const END_MARGIN = 96;
@@ -30,14 +31,16 @@ export function FullDriveMap({ drive, moments }: { drive: Drive; moments: Moment
 
   return (
     <View style={styles.screen}>
-      <MomentMap
-        polyline={drive.polyline}
-        moments={moments}
-        selectedMoment={selectedMoment}
-        onSelect={selectMoment}
-        padding={padding}
-        isInteractive
-      />
+      <AttributionInsetContext value={insets.bottom}>
+        <MomentMap
+          polyline={drive.polyline}
+          moments={moments}
+          selectedMoment={selectedMoment}
+          onSelect={selectMoment}
+          padding={padding}
+          isInteractive
+        />
+      </AttributionInsetContext>
       <EdgeFade edge="top" height={insets.top + spacing.xxxl} />
       <FloatingBar backIcon="close" />
       {selectedMoment && (

@@ -24,6 +24,7 @@ interface MomentMapProps {
   onSelect: (moment: Moment) => void;
   padding: MapViewport['padding'];
   isInteractive?: boolean;
+  isAnimated?: boolean;
 }
 
 function createFocus({ lat, lon }: Coordinate): Coordinate[] {
@@ -41,6 +42,7 @@ export function MomentMap({
   onSelect,
   padding,
   isInteractive,
+  isAnimated,
 }: MomentMapProps): ReactNode {
   const { t } = useTranslation();
   const [size, handleLayout] = useLayoutSize();
@@ -84,6 +86,7 @@ export function MomentMap({
         focus={focus}
         padding={padding}
         isInteractive={isInteractive}
+        isAnimated={isAnimated}
         hasGapLines
       />
     </View>

@@ -1,15 +1,19 @@
-import { type ReactNode, useMemo } from 'react';
+import { type ReactNode, useContext, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { decodeRoute } from '../../analysis/polyline';
 import type { Coordinate } from '../../analysis/samples';
 import { useDevice } from '../../hooks/useDevice';
+import { useEntranceProgress } from '../../hooks/useEntranceProgress';
 import type { MapLine, MapMarker, MapViewport } from '../../platform/map';
 import type { ColorName } from '../../theme/colors';
 import { useTheme } from '../../theme/ThemeProvider';
+import { SCORE_REVEAL_DURATION_MS } from '../../theme/tokens';
+import { AttributionInsetContext } from './AttributionInsetContext';
 import { ContourBackdrop } from './ContourBackdrop';
 import { createDotMarker } from './MapDot';
+import { truncateRoute } from './truncateRoute';
 
 const ROUTE_WIDTH = 3.5;
 const CASING_WIDTH = 7.5;
@@ -28,6 +32,8 @@ interface RouteMapProps {
   hasGapLines?: boolean;
   color?: ColorName;
   isInteractive?: boolean;
+  /** Draws the route from its start on mounting. */
+  isAnimated?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -51,12 +57,15 @@ export function RouteMap({
   hasGapLines = false,
   color = 'route',
   isInteractive = false,
+  isAnimated = false,
   style = styles.fill,
 }: RouteMapProps): ReactNode {
   const { t } = useTranslation();
   const { Map } = useDevice();
   const { colors, mapColors, scheme } = useTheme();
   const route = useMemo(() => decodeRoute(polyline), [polyline]);
+  const drawnFraction = useEntranceProgress(isAnimated, SCORE_REVEAL_DURATION_MS);
+  const attributionInset = useContext(AttributionInsetContext);
 
   const viewport = useMemo(
     () => ({ coordinates: focus ?? route.flat(), padding: { top, right, bottom, left } }),
@@ -72,14 +81,14 @@ export function RouteMap({
         width: CASING_WIDTH,
       })),
       ...(hasGapLines ? createGapLines(route, colors.mutedText) : []),
-      ...route.map((coordinates, index) => ({
+      ...truncateRoute(route, drawnFraction).map((coordinates, index) => ({
         id: `route-${index}`,
         coordinates,
         color: colors[color],
         width: ROUTE_WIDTH,
       })),
     ],
-    [route, hasGapLines, color, colors, mapColors],
+    [route, drawnFraction, hasGapLines, color, colors, mapColors],
   );
 
   const start = route.at(0)?.at(0);
@@ -115,6 +124,7 @@ export function RouteMap({
       lines={[...routeLines, ...lines]}
       markers={hasEnds ? [...endMarkers, ...markers] : markers}
       viewport={viewport}
+      attributionInset={attributionInset}
       colorScheme={scheme}
       colors={mapColors}
       isInteractive={isInteractive}

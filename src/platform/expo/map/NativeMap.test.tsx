@@ -65,6 +65,19 @@ test('fits the viewport only once the map is ready', () => {
   );
 });
 
+test('raises the attribution only once the map is ready, without moving the viewport', () => {
+  renderMap({ attributionInset: 24 });
+  expect(screen.getByTestId('map').props.mapPadding).toBeUndefined();
+
+  fireEvent(screen.getByTestId('map'), 'mapReady');
+
+  expect(screen.getByTestId('map')).toHaveProp(
+    'mapPadding',
+    expect.objectContaining({ bottom: 24 }),
+  );
+  expect(mockFitToCoordinates.mock.calls[0][1].edgePadding).toEqual({ ...PADDING, bottom: 6 });
+});
+
 test('does not fit an empty viewport', () => {
   renderMap({ viewport: { coordinates: [], padding: PADDING } });
 

@@ -12,6 +12,7 @@ const DASH_PATTERN = [2, 8];
 
 export function NativeMap(props: MapProps): ReactElement {
   const { lines, markers, viewport, colorScheme, colors, isInteractive, style } = props;
+  const { attributionInset = 0 } = props;
   const mapRef = useRef<MapView>(null);
   const hasFittedRef = useRef(false);
   const [isReady, setIsReady] = useState(false);
@@ -23,11 +24,15 @@ export function NativeMap(props: MapProps): ReactElement {
     // Fitting does nothing before the map is ready, and throws on Android with no coordinates.
     if (!isReady || height === 0 || viewport.coordinates.length === 0) return;
     mapRef.current?.fitToCoordinates(getCoordinatesToFit(viewport).map(toLatLng), {
-      edgePadding: viewport.padding,
+      // Both platforms add `mapPadding` to this.
+      edgePadding: {
+        ...viewport.padding,
+        bottom: Math.max(0, viewport.padding.bottom - attributionInset),
+      },
       animated: hasFittedRef.current && !isMotionReduced,
     });
     hasFittedRef.current = true;
-  }, [isReady, height, viewport, isMotionReduced]);
+  }, [isReady, height, viewport, attributionInset, isMotionReduced]);
 
   return (
     <MapView
@@ -35,6 +40,12 @@ export function NativeMap(props: MapProps): ReactElement {
       style={style}
       onMapReady={() => setIsReady(true)}
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      // Android throws when the padding is set before the map is ready.
+      mapPadding={
+        isReady && attributionInset > 0
+          ? { top: 0, right: 0, bottom: attributionInset, left: 0 }
+          : undefined
+      }
       mapType={Platform.OS === 'ios' ? 'mutedStandard' : 'standard'}
       customMapStyle={mapStyle}
       userInterfaceStyle={colorScheme}
