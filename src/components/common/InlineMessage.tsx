@@ -3,6 +3,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { useLiveRegion } from './useLiveRegion';
 
 const TONES = {
   muted: { color: 'mutedText', icon: undefined },
@@ -24,6 +25,7 @@ export function InlineMessage({
   style,
 }: InlineMessageProps): ReactNode {
   const { color } = TONES[tone];
+  useLiveRegion(tone === 'muted' ? null : text);
 
   return (
     <View style={[styles.row, style]}>

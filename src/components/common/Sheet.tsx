@@ -23,6 +23,8 @@ interface SheetProps {
   hasUnsavedText?: boolean;
   isDismissible?: boolean;
   hasScrim?: boolean;
+  /** Taller content scrolls. By default the sheet can reach the status bar. */
+  maxHeight?: number;
   /** Rendered in a portal, outside the screen's navigation context. */
   children: ReactNode;
 }
@@ -42,6 +44,7 @@ function OpenSheet({
   hasUnsavedText = false,
   isDismissible = true,
   hasScrim,
+  maxHeight,
   children,
 }: Omit<SheetProps, 'isOpen'>) {
   const { t } = useTranslation();
@@ -67,6 +70,7 @@ function OpenSheet({
         onCloseRequest={requestClose}
         isSwipeEnabled={isDismissible && !hasUnsavedText}
         hasScrim={hasScrim}
+        maxHeight={maxHeight}
         onOpened={onOpened}
       >
         {title ? (

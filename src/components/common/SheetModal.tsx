@@ -22,6 +22,7 @@ interface SheetModalProps {
   onOpened?: () => void;
   isSwipeEnabled: boolean;
   hasScrim?: boolean;
+  maxHeight?: number;
 }
 
 /** A bottom sheet that is open for as long as it is mounted, and slides away when it unmounts. */
@@ -31,6 +32,7 @@ export function SheetModal({
   onOpened,
   isSwipeEnabled,
   hasScrim = true,
+  maxHeight,
 }: SheetModalProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -86,6 +88,7 @@ export function SheetModal({
       accessibilityLabel={t('common.sheet')}
       stackBehavior="push"
       topInset={insets.top + spacing.sm}
+      maxDynamicContentSize={maxHeight}
       enablePanDownToClose={isSwipeEnabled}
       keyboardBlurBehavior="restore"
       backdropComponent={renderBackdrop}

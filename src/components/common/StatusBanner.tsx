@@ -7,6 +7,7 @@ import { radii, spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { TextLink } from './TextLink';
+import { useLiveRegion } from './useLiveRegion';
 
 const TONES = {
   warning: { color: 'amber', surface: 'warningSurface', icon: 'warning' },
@@ -37,6 +38,7 @@ export function StatusBanner({
   const { colors } = useTheme();
   const { color, surface } = TONES[tone];
   const borderColor = tone === 'info' ? colors.border : applyOpacity(colors[color], 0.35);
+  useLiveRegion(tone === 'info' ? null : title);
 
   return (
     <View style={[styles.banner, { borderColor, backgroundColor: colors[surface] }, style]}>

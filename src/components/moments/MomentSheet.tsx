@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BRAKING_THRESHOLD_G } from '../../analysis/events/detectEvents';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -14,18 +15,20 @@ import { IconButton } from '../common/IconButton';
 import { IconCircle } from '../common/IconCircle';
 import { Sheet } from '../common/Sheet';
 import { StatRow } from '../common/StatRow';
+import { useLiveRegion } from '../common/useLiveRegion';
 import { getMomentType, momentAppearances } from './momentAppearance';
 import { MomentTrace } from './MomentTrace';
 import { useMomentForce } from './useMomentForce';
 
-/** Approximate, at the default text size. */
-const SHEET_HEIGHT = 470;
-/** Fitting a map into less would zoom it out too far to show the moment's road. */
-const MIN_FOCUS_HEIGHT = 180;
+/** Enough for the content at the default text size. Larger text scrolls. */
+const SHEET_HEIGHT = 480;
+/** Room below the status bar for the map's buttons and the selected pin. */
+const MIN_FOCUS_HEIGHT = 184;
 
 /** The part of the window in which a map should show the selected moment. */
 export function useHeightAboveMomentSheet(): number {
-  return Math.max(MIN_FOCUS_HEIGHT, useWindowDimensions().height - SHEET_HEIGHT);
+  const minHeight = useSafeAreaInsets().top + MIN_FOCUS_HEIGHT;
+  return Math.max(minHeight, useWindowDimensions().height - SHEET_HEIGHT);
 }
 
 interface MomentSheetProps {
@@ -47,18 +50,26 @@ export function MomentSheet({
   const { t } = useTranslation();
   const format = useFormatters();
   const force = useMomentForce(moment);
+  const maxHeight = useWindowDimensions().height - useHeightAboveMomentSheet();
   const type = getMomentType(moment);
   const { icon, color } = momentAppearances[type];
   const index = moments.indexOf(moment);
   const isHardestBraking = moment === findHardestBraking(moments);
   const isGentleBraking = type === 'braking' && moment.valueG <= BRAKING_THRESHOLD_G;
 
+  const title = t(
+    isHardestBraking ? 'drives.moment.hardestBraking' : `drives.moment.${type}.title`,
+  );
+  const position = t('drives.moment.position', { index: index + 1, count: moments.length });
+  useLiveRegion(`${title}, ${position}`);
+
   return (
     <Sheet
       isOpen
       onClose={onClose}
       hasScrim={false}
-      title={t(isHardestBraking ? 'drives.moment.hardestBraking' : `drives.moment.${type}.title`)}
+      maxHeight={maxHeight}
+      title={title}
       subtitle={`${format.timeWithSeconds(moment.t, drive.timeZone)} · ${format.distanceMarker(moment.distanceM)}`}
       leading={<IconCircle name={icon} color={color} />}
     >
@@ -93,7 +104,7 @@ export function MomentSheet({
           onPress={() => onSelect(moments[index - 1])}
         />
         <AppText variant="label" aria-live="polite">
-          {t('drives.moment.position', { index: index + 1, count: moments.length })}
+          {position}
         </AppText>
         <IconButton
           icon="chevron-forward"
