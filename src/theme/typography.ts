@@ -12,6 +12,7 @@ export const fontFamilies = {
 
 export const textVariants = {
   title: { fontFamily: fontFamilies.black, fontSize: 28, lineHeight: 34, letterSpacing: -0.5 },
+  smallTitle: { fontFamily: fontFamilies.black, fontSize: 24, lineHeight: 30, letterSpacing: -0.5 },
   heading: {
     fontFamily: fontFamilies.extraBold,
     fontSize: 20,

@@ -47,7 +47,7 @@ export function ConfirmSheet({
     <SheetModal onCloseRequest={onClose} isSwipeEnabled={!isLoading}>
       <View style={styles.explanation}>
         <IconCircle name={icon} size={64} color={isDestructive ? 'red' : 'accentText'} />
-        <AppText role="heading" variant="title" align="center" style={styles.title}>
+        <AppText role="heading" variant="smallTitle" align="center" style={styles.title}>
           {title}
         </AppText>
         <AppText align="center">{message}</AppText>
@@ -73,6 +73,6 @@ export function ConfirmSheet({
 
 const styles = StyleSheet.create({
   explanation: { alignItems: 'center', gap: spacing.sm, paddingTop: spacing.sm },
-  title: { marginTop: spacing.sm, fontSize: 24, lineHeight: 30 },
+  title: { marginTop: spacing.sm },
   actions: { gap: spacing.sm, marginTop: spacing.xxl },
 });

@@ -38,7 +38,7 @@ export function EmptyView({
     <View style={[styles.container, style]}>
       {artwork ? <View style={styles.artwork}>{artwork}</View> : null}
       {icon && !artwork && <IconCircle name={icon} size={80} />}
-      <AppText role="heading" variant="title" align="center" style={styles.title}>
+      <AppText role="heading" variant="smallTitle" align="center" style={styles.title}>
         {title}
       </AppText>
       <AppText align="center" style={styles.message}>
@@ -60,7 +60,7 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.xxxl,
   },
   artwork: { alignSelf: 'stretch' },
-  title: { marginTop: spacing.lg, fontSize: 24, lineHeight: 30 },
+  title: { marginTop: spacing.lg },
   message: { maxWidth: 310 },
   action: { minWidth: 186, marginTop: spacing.md },
 });

@@ -6,12 +6,13 @@ import { StyleSheet, View } from 'react-native';
 import { useCar, useSelectableCars } from '../../hooks/useCars';
 import { useDriveEditor } from '../../hooks/useDriveEditor';
 import type { Drive } from '../../models/drive';
-import { radii, spacing } from '../../theme/tokens';
+import { spacing } from '../../theme/tokens';
 import { formatCarName } from '../../utils/formatCarName';
-import { CarPhoto } from '../common/CarPhoto';
+
 import { OptionRow } from '../common/OptionRow';
 import { PillButton } from '../common/PillButton';
 import { Sheet } from '../common/Sheet';
+import { CarOptionRow } from '../garage/CarOptionRow';
 import { DropdownButton } from './DropdownButton';
 
 export function CarDropdown({ drive }: { drive: Drive }): ReactNode {
@@ -42,18 +43,16 @@ export function CarDropdown({ drive }: { drive: Drive }): ReactNode {
         accessibilityLabel={t('drives.car.button', { name: label })}
         onPress={() => setIsOpen(true)}
       />
-      <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title={t('drives.car.title')}>
+      <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title={t('garage.choice.title')}>
         <View role="radiogroup" style={styles.options}>
           {options.map((car) => {
             const isSelected = car.id === drive.carId;
             const needsPro = !isSelected && !selectableCarIds.includes(car.id);
             return (
-              <OptionRow
+              <CarOptionRow
                 key={car.id}
-                leading={<CarPhoto uri={car.thumbnailUri} style={styles.photo} />}
-                title={formatCarName(car)}
-                description={car.archivedAt ? t('drives.car.archived') : String(car.year)}
-                badge={needsPro ? t('common.pro') : undefined}
+                car={car}
+                needsPro={needsPro}
                 isSelected={isSelected}
                 onPress={() => (needsPro ? openScreen('Paywall') : selectCar(car.id))}
               />
@@ -80,5 +79,4 @@ export function CarDropdown({ drive }: { drive: Drive }): ReactNode {
 
 const styles = StyleSheet.create({
   options: { gap: spacing.sm },
-  photo: { width: 64, height: 42, borderRadius: radii.thumbnail },
 });

@@ -9,19 +9,21 @@ import { formatCarName } from '../../utils/formatCarName';
 import { AppText } from '../common/AppText';
 import { CarPhoto } from '../common/CarPhoto';
 import { Icon } from '../common/Icon';
-import { OptionRow } from '../common/OptionRow';
+
 import { PillButton } from '../common/PillButton';
 import { PressableScale } from '../common/PressableScale';
 import { Sheet } from '../common/Sheet';
+import { CarOptionRow } from '../garage/CarOptionRow';
 
 const PILL_HEIGHT = 52;
 
 interface CarPickerProps {
   choice: CarChoice;
   onAddCar: () => void;
+  onUpgrade: () => void;
 }
 
-export function CarPicker({ choice, onAddCar }: CarPickerProps): ReactNode {
+export function CarPicker({ choice, onAddCar, onUpgrade }: CarPickerProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -56,23 +58,21 @@ export function CarPicker({ choice, onAddCar }: CarPickerProps): ReactNode {
       <Sheet
         isOpen={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}
-        title={t('record.car.choose')}
+        title={t('garage.choice.title')}
       >
         <View role="radiogroup" accessibilityLabel={t('record.car.label')} style={styles.options}>
           {choice.cars.map((car) => {
-            const isLocked = !choice.selectableCarIds.includes(car.id);
+            const needsPro = !choice.selectableCarIds.includes(car.id);
             return (
-              <OptionRow
+              <CarOptionRow
                 key={car.id}
-                title={formatCarName(car)}
-                description={String(car.year)}
-                leading={<CarPhoto uri={car.thumbnailUri} style={styles.rowPhoto} />}
-                badge={isLocked ? t('common.pro') : undefined}
-                isDisabled={isLocked}
+                car={car}
+                needsPro={needsPro}
                 isSelected={car.id === choice.carId}
                 onPress={() => {
-                  choice.selectCar(car.id);
                   setIsSheetOpen(false);
+                  if (needsPro) onUpgrade();
+                  else choice.selectCar(car.id);
                 }}
               />
             );
@@ -101,5 +101,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
   pillPhoto: { width: 64, height: 40, borderRadius: radii.pill },
   name: { flexShrink: 1 },
   options: { gap: spacing.sm },
-  rowPhoto: { width: 72, height: 48, borderRadius: radii.thumbnail },
 }));

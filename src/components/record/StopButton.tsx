@@ -31,7 +31,7 @@ export function StopButton({ isStopping, onPress }: StopButtonProps): ReactNode 
       <View style={styles.square}>
         {isStopping && <ActivityIndicator aria-hidden color={colors.onAccent} />}
       </View>
-      <AppText variant="title" allowFontScaling={false} style={styles.label}>
+      <AppText variant="smallTitle" allowFontScaling={false} style={styles.label}>
         {t('record.active.stop')}
       </AppText>
     </PressableScale>
@@ -58,5 +58,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.option,
     backgroundColor: colors.accent,
   },
-  label: { fontSize: 24, letterSpacing: 2, textTransform: 'uppercase' },
+  label: { letterSpacing: 2, textTransform: 'uppercase' },
 }));

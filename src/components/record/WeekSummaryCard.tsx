@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useWeekSummary } from '../../hooks/record/useWeekSummary';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { getScoreColor } from '../../theme/scoreBands';
 import { radii, spacing } from '../../theme/tokens';
 import { BarChart } from '../charts/BarChart';
@@ -15,12 +16,11 @@ import { Numeral } from '../common/Numeral';
 import { StatRow } from '../common/StatRow';
 
 const CARD_HEIGHT = 164;
-const NARROW_WINDOW_WIDTH = 360;
 
 export function WeekSummaryCard({ onPress }: { onPress: () => void }): ReactNode {
   const { t } = useTranslation();
   const format = useFormatters();
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const isNarrow = useIsNarrowScreen();
   const { summary, today } = useWeekSummary();
   if (!summary) return <LoadingPlaceholder height={CARD_HEIGHT} radius={radii.card} />;
 

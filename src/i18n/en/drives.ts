@@ -156,11 +156,9 @@ export const drives = {
     outerRing: 'Outer ring is {{limit}} g',
   },
   car: {
-    title: 'Which car?',
     button: 'Car, {{name}}',
     none: 'No car',
     add: 'Add a car',
-    archived: 'Archived',
   },
   audience: { button: 'Who can see it, {{audience}}' },
   title: {

@@ -7,6 +7,7 @@ export const garage = {
     message: 'Add your car to see its drives, distance and smoothness in one place.',
   },
   drivetrain: { fwd: 'FWD', rwd: 'RWD', awd: 'AWD' },
+  choice: { title: 'Which car?', archived: 'Archived' },
   statistics: { avgScore: 'Avg score', driveCount: 'Drives', distance: 'Distance', none: '–' },
   card: {
     current: 'Current car',

@@ -15,7 +15,6 @@ export const record = {
     label: 'Car',
     add: 'Add your car',
     change: 'Car: {{name}}. Change car',
-    choose: 'Which car?',
   },
   week: {
     title: 'This week',

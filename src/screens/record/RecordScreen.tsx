@@ -65,7 +65,11 @@ export function RecordScreen({ navigation }: ScreenProps<'Record'>): ReactNode {
         <ContourBackdrop />
         <EdgeFade edge="top" height="20%" />
         <EdgeFade edge="bottom" height="25%" />
-        <CarPicker choice={carChoice} onAddCar={() => navigation.navigate('CarForm')} />
+        <CarPicker
+          choice={carChoice}
+          onAddCar={() => navigation.navigate('CarForm')}
+          onUpgrade={() => navigation.navigate('Paywall')}
+        />
         <StartButton isStarting={isStarting} onPress={startRecording} />
         <InlineMessage icon="shield-checkmark-outline" text={t('record.safety')} />
       </View>
