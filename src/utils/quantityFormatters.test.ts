@@ -5,19 +5,19 @@ const metric = createQuantityFormatters({ t: i18n.t, localeTag: 'en-GB', units: 
 const imperial = createQuantityFormatters({ t: i18n.t, localeTag: 'en-US', units: 'imperial' });
 
 test.each([
-  [48_240, '48.2 km'],
-  [0, '0.0 km'],
-  [5_406_400, '5,406 km'],
+  [48_240, '48.2\u00a0km'],
+  [0, '0.0\u00a0km'],
+  [5_406_400, '5,406\u00a0km'],
 ])('%d m reads as %s', (distanceM, expectedText) => {
   expect(metric.distance(distanceM).text).toBe(expectedText);
 });
 
 test.each([
-  ['distance', 16_093.44, '10.0 mi'],
-  ['speed', 96.56, '60 mph'],
-  ['elevation', 304.8, '1,000 ft'],
-  ['power', 180, '241 hp'],
-  ['twistIndex', 100, '161 °/mi'],
+  ['distance', 16_093.44, '10.0\u00a0mi'],
+  ['speed', 96.56, '60\u00a0mph'],
+  ['elevation', 304.8, '1,000\u00a0ft'],
+  ['power', 180, '241\u00a0hp'],
+  ['twistIndex', 100, '161\u00a0°/mi'],
 ] as const)('imperial units convert %s', (quantity, metricValue, expectedText) => {
   expect(imperial[quantity](metricValue).text).toBe(expectedText);
 });
@@ -53,5 +53,5 @@ test.each([
 });
 
 test('hours and minutes leave out zero hours', () => {
-  expect(metric.hoursAndMinutes(41 * 60).map(({ text }) => text)).toEqual(['41 min']);
+  expect(metric.hoursAndMinutes(41 * 60).map(({ text }) => text)).toEqual(['41\u00a0min']);
 });

@@ -6,7 +6,7 @@ import { convertDistance, convertElevation, convertPower, convertSpeed, type Uni
 export interface Quantity {
   value: string;
   unit: string;
-  /** The value and the unit in one string. */
+  /** The value and the unit, joined by a no-break space. */
   text: string;
 }
 
@@ -63,7 +63,7 @@ export function createQuantityFormatters({
 
   function createQuantity(amount: number, unit: string, fractionDigitCount = 0): Quantity {
     const value = formatNumber(amount, fractionDigitCount);
-    return { value, unit, text: `${value} ${unit}` };
+    return { value, unit, text: `${value}\u00a0${unit}` };
   }
 
   function formatDistance(distanceM: number, fractionDigitCount?: number) {

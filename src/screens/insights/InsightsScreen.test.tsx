@@ -56,5 +56,5 @@ test('selecting an earlier week shows its distance', async () => {
 
   fireEvent(scrubber, 'accessibilityAction', { nativeEvent: { actionName: 'decrement' } });
 
-  expect(scrubber).toHaveAccessibilityValue({ text: /72.4 km, 1 drive$/ });
+  expect(scrubber).toHaveAccessibilityValue({ text: /72.4\skm, 1 drive$/ });
 });

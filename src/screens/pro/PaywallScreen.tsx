@@ -1,7 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { LegalLinks } from '../../components/app/LegalLinks';
 import { AppText } from '../../components/common/AppText';
@@ -22,18 +22,25 @@ import type { ScreenProps } from '../../navigation/routes';
 import { ForcedTheme } from '../../theme/ThemeProvider';
 import { spacing } from '../../theme/tokens';
 
+const MAX_ARTWORK_HEIGHT = 216;
+const ARTWORK_SHARE_OF_WINDOW = 0.25;
+
 export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactNode {
   const { t } = useTranslation();
   const { billing } = useDevice();
   const { isPro } = useEntitlements();
   const { isStoreBusy, isChecking, notice, purchaseProduct, restorePurchases } = useSubscription();
+  const artworkHeight = Math.min(
+    MAX_ARTWORK_HEIGHT,
+    useWindowDimensions().height * ARTWORK_SHARE_OF_WINDOW,
+  );
   const canPurchase = billing !== null && !isPro && !isChecking;
 
   return (
     <ForcedTheme scheme="dark">
       <StatusBar style="light" />
       <Screen isEdgeToEdge contentStyle={styles.content}>
-        <CarPhoto uri={null} style={styles.artwork}>
+        <CarPhoto uri={null} style={[styles.artwork, { height: artworkHeight }]}>
           <EdgeFade edge="bottom" height="16%" />
         </CarPhoto>
         <View>
@@ -82,7 +89,7 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactNode
 
 const styles = StyleSheet.create({
   content: { gap: spacing.lg },
-  artwork: { height: 216, marginHorizontal: -spacing.gutter, marginBottom: -spacing.md },
+  artwork: { marginHorizontal: -spacing.gutter, marginBottom: -spacing.md },
   title: { fontSize: 34, lineHeight: 42 },
   offer: { flexGrow: 1, justifyContent: 'flex-end', gap: spacing.sm },
 });
