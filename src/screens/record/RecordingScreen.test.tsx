@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { replayRecording } from '../../../dev/fakes/replayRecording';
 import { simulateCruise, simulateHardStop } from '../../../dev/simulator/scenarios';
 import type { Recording } from '../../analysis/samples';
+import * as appTextModule from '../../components/common/AppText';
 import {
   countRows,
   createFixes,
@@ -51,6 +52,20 @@ describe('while recording', () => {
     device.clock.advanceTimeMs((42 * 60 + 17) * 1000);
 
     expect(await screen.findByText('42:17')).toBeOnTheScreen();
+  });
+
+  test('a tick of the timer re-renders only the timer', async () => {
+    const renderText = jest.spyOn(appTextModule, 'AppText');
+    const { device } = await openActiveRecording();
+    device.clock.advanceTimeMs(1000);
+    await screen.findByText('00:01');
+    renderText.mockClear();
+
+    device.clock.advanceTimeMs(1000);
+    await screen.findByText('00:02');
+
+    expect(renderText.mock.calls.map(([{ children }]) => children)).toEqual(['Recording']);
+    renderText.mockRestore();
   });
 
   test('shows a banner after 30 s without GPS, and keeps recording', async () => {
