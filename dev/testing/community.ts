@@ -24,7 +24,7 @@ export async function publishDrive({ account }: TestPhone, overrides?: DriveOver
 }
 
 /** Adds a mutual follower of the phone's user, signed in on a phone of their own. */
-export function addFriend({ server, user }: TestPhone, me: Partial<Me>): Promise<TestPhone> {
+function addFriend({ server, user }: TestPhone, me: Partial<Me>): Promise<TestPhone> {
   const friend = server.addUser(me);
   addFollow(server.state, user, friend);
   addFollow(server.state, friend, user);

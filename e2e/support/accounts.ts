@@ -12,7 +12,7 @@ export async function signIn(page: Page, email: string): Promise<void> {
   await page.evaluate((address) => window.legato.signIn(address), email);
 }
 
-export function getMe(page: Page): Promise<Me> {
+function getMe(page: Page): Promise<Me> {
   return page.evaluate(async () => (await window.legato.getAccount()).profile.getMe());
 }
 

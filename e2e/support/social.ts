@@ -18,7 +18,7 @@ export async function signUpDriver(page: Page, { isPublic = true } = {}): Promis
   return { ...me, driveId };
 }
 
-export async function followUser(page: Page, userId: string): Promise<void> {
+async function followUser(page: Page, userId: string): Promise<void> {
   await page.evaluate(async (id) => {
     const { api } = await window.legato.getAccount();
     await api.put('/v1/users/{userId}/follow', { path: { userId: id } });

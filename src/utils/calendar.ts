@@ -48,7 +48,7 @@ export function countDaysBetween(startDate: LocalDate, endDate: LocalDate): numb
 }
 
 /** Monday is 0 and Sunday is 6. */
-export function getWeekdayIndex(date: LocalDate): number {
+function getWeekdayIndex(date: LocalDate): number {
   return (dayjs.utc(date).day() + 6) % 7;
 }
 

@@ -5,7 +5,7 @@ import { getTimestamp, type ServerState, type StoredUser } from '../state';
 import type { StoredFollow } from './socialState';
 
 /** Returns undefined for a deleted user, and when either has blocked the other. */
-export function findUser(
+function findUser(
   state: ServerState,
   viewer: StoredUser,
   userId: string,

@@ -5,7 +5,7 @@ import type { CardContent, CardFormat } from '../../models/shareCard';
 /** Designs are written in card units: a card is this many units wide at any size. */
 export const CARD_WIDTH = 360;
 export const CARD_HEIGHTS: Record<CardFormat, number> = { story: 640, post: 450, square: 360 };
-export const CARD_MARGIN = 24;
+const CARD_MARGIN = 24;
 
 /** The least opacities of black that keep light text and a white route legible on a white photo. */
 export const TEXT_SCRIM_OPACITY = 0.8;

@@ -3,7 +3,7 @@ import type { OutboxEntry } from '../outbox/outboxQueue';
 import type { QueuedComment } from './commentService';
 import type { CommentChange } from './engagementStore';
 
-export const MAX_COMMENT_LENGTH = 500;
+const MAX_COMMENT_LENGTH = 500;
 
 export interface ThreadComment extends Comment {
   delivery: 'sent' | 'sending' | 'failed';
