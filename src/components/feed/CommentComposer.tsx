@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
+import { TextInput, useWindowDimensions, View } from 'react-native';
 
 import { useViewer } from '../../hooks/social/useViewer';
 import { countRemainingCharacters } from '../../services/social/commentThread';
@@ -14,6 +14,9 @@ import { UserAvatar } from '../social/UserAvatar';
 import { FooterBar } from './FooterBar';
 
 const COUNTER_THRESHOLD = 50;
+const LINE_HEIGHT = 20;
+const VERTICAL_PADDING = 14;
+const MAX_FONT_SCALE = 2;
 
 interface CommentComposerProps {
   value: string;
@@ -35,6 +38,9 @@ export function CommentComposer({
   const viewer = useViewer();
   const remainingCount = countRemainingCharacters(value);
   const isTooLong = remainingCount < 0;
+  // iOS keeps the height of a multiline input whose text is cleared from code.
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const oneLineHeight = LINE_HEIGHT * fontScale + 2 * VERTICAL_PADDING;
 
   return (
     <FooterBar>
@@ -62,10 +68,10 @@ export function CommentComposer({
           multiline
           autoFocus={autoFocus}
           keyboardAppearance={scheme}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.mutedText}
           selectionColor={colors.accent}
-          style={[styles.input, value === '' && styles.emptyInput]}
+          style={[styles.input, value === '' && { maxHeight: oneLineHeight }]}
         />
         <IconButton
           icon="arrow-up"
@@ -89,18 +95,16 @@ const useStyles = createThemedStyles(({ colors }) => ({
     minHeight: 48,
     maxHeight: 128,
     paddingHorizontal: 18,
-    paddingTop: 14,
-    paddingBottom: 14,
+    paddingTop: VERTICAL_PADDING,
+    paddingBottom: VERTICAL_PADDING,
     borderRadius: radii.sheet,
     outlineWidth: 0,
     outlineStyle: 'solid',
     backgroundColor: colors.raisedSurface,
     fontFamily: fontFamilies.medium,
     fontSize: 15,
-    lineHeight: 20,
+    lineHeight: LINE_HEIGHT,
     color: colors.text,
   },
-  // iOS keeps the height of a multiline input whose text is cleared from code.
-  emptyInput: { maxHeight: 48 },
   send: { marginBottom: 2 },
 }));
