@@ -27,3 +27,23 @@ test('a pill covers the route rather than the dot of another pin', () => {
     'above',
   ]);
 });
+
+test('a pill covers the end of the route sooner than another pill', () => {
+  const pins = [
+    { x: 100, y: 100 },
+    { x: 120, y: 98 },
+  ];
+
+  const sides = choosePinSides(pins, [
+    { x: 300, y: 100 },
+    { x: 110, y: 134 },
+  ]);
+
+  expect(new Set(sides)).toEqual(new Set(['above', 'below']));
+});
+
+test('three pins at one point get three different sides', () => {
+  const pin = { x: 100, y: 100 };
+
+  expect(new Set(choosePinSides([pin, pin, pin], [])).size).toBe(3);
+});

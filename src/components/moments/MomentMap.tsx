@@ -61,18 +61,18 @@ export function MomentMap({
       landmarks.map(projectCoordinate),
       coordinates.map(projectCoordinate),
     );
-    return landmarks.map((moment, index) => ({ moment, isBelow: sides[index] === 'below' }));
+    return landmarks.map((moment, index) => ({ moment, side: sides[index] }));
   }, [polyline, moments, width, height]);
 
-  const pins = selectedMoment ? [{ moment: selectedMoment, isBelow: false }] : landmarkPins;
-  const markers = pins.map(({ moment, isBelow }) => {
+  const pins = selectedMoment ? [{ moment: selectedMoment, side: 'above' as const }] : landmarkPins;
+  const markers = pins.map(({ moment, side }) => {
     const type = getMomentType(moment);
     return createPinMarker({
       ...momentAppearances[type],
       id: moment.id,
       coordinate: { lat: moment.lat, lon: moment.lon },
       label: t(`drives.moment.${type}.pin`),
-      isBelow,
+      side,
       isSelected: moment === selectedMoment,
       onPress: () => onSelect(moment),
     });

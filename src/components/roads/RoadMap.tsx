@@ -46,7 +46,7 @@ export function RoadMap({ road }: { road: Road }): ReactNode {
       label: t(`roads.bound.${bound}.label`),
       accessibilityLabel: t(`roads.bound.${bound}.pin`),
       variant: 'solid',
-      isBelow: sides[index] === 'below',
+      side: sides[index],
     }),
   );
 

@@ -7,6 +7,7 @@ import { applyOpacity, type ColorName } from '../../theme/colors';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { useTheme } from '../../theme/ThemeProvider';
 import { radii, spacing } from '../../theme/tokens';
+import { type PinSide, RAISED_STEM_EXTENSION } from '../../utils/pinPlacement';
 import { AppText } from '../common/AppText';
 import { Icon, type IconName } from '../common/Icon';
 import { MapDot } from './MapDot';
@@ -20,9 +21,16 @@ interface MapPinProps {
   icon: IconName;
   color: ColorName;
   variant?: 'outlined' | 'solid';
-  /** Hangs the pill under the point. */
-  isBelow?: boolean;
+  /** Where the pill is, relative to the point. */
+  side?: PinSide;
   isSelected?: boolean;
+}
+
+function getPinSizes({ side, isSelected }: Pick<MapPinProps, 'side' | 'isSelected'>) {
+  const sizes = isSelected ? SELECTED_SIZES : NORMAL_SIZES;
+  return side === 'raised'
+    ? { ...sizes, stemHeight: sizes.stemHeight + RAISED_STEM_EXTENSION }
+    : sizes;
 }
 
 function MapPin({
@@ -30,12 +38,13 @@ function MapPin({
   icon,
   color,
   variant = 'outlined',
-  isBelow,
+  side,
   isSelected,
 }: MapPinProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
-  const { pillHeight, stemHeight, baseSize, dotSize } = isSelected ? SELECTED_SIZES : NORMAL_SIZES;
+  const { pillHeight, stemHeight, baseSize, dotSize } = getPinSizes({ side, isSelected });
+  const isBelow = side === 'below';
   const tint = colors[color];
   const isSolid = variant === 'solid';
   const discSize = pillHeight - 8;
@@ -96,16 +105,17 @@ export function createPinMarker({
   onPress,
   ...pinProps
 }: PinMarkerOptions): MapMarker {
-  const { label, isBelow = false, isSelected = false } = pinProps;
-  const { pillHeight, stemHeight, baseSize } = isSelected ? SELECTED_SIZES : NORMAL_SIZES;
+  const { label, side = 'above', isSelected = false } = pinProps;
+  const { pillHeight, stemHeight, baseSize } = getPinSizes(pinProps);
   const dotOffset = baseSize / 2 / (pillHeight + stemHeight + baseSize);
 
   return {
-    id: [id, isBelow, isSelected].join(':'),
+    id: [id, side, isSelected].join(':'),
     coordinate,
-    anchor: { x: 0.5, y: isBelow ? dotOffset : 1 - dotOffset },
+    anchor: { x: 0.5, y: side === 'below' ? dotOffset : 1 - dotOffset },
     accessibilityLabel: accessibilityLabel ?? label,
-    zIndex: isSelected ? 3 : 2,
+    // A long stem passes behind the neighbouring pill.
+    zIndex: side === 'raised' ? 2 : 3,
     onPress,
     content: <MapPin {...pinProps} />,
   };
