@@ -92,13 +92,6 @@ export function createSessionService(device: DeviceServices): SessionService {
     else store.setState({ status: 'signedOut' });
   }
 
-  /** An address has a new id only after a deletion, which this phone missed while signed out. */
-  async function wipeEarlierAccounts({ id, email }: Me): Promise<void> {
-    for (const { me } of await accounts.listAccounts()) {
-      if (me.email === email && me.id !== id) await wipeAccount(device, me.id);
-    }
-  }
-
   async function signOut(): Promise<void> {
     const { account } = store.getState();
     if (!account) return;
@@ -128,7 +121,6 @@ export function createSessionService(device: DeviceServices): SessionService {
       const { user: me, ...tokens } = await signInWithCode(http, challengeId, code);
       await signOut();
       return enqueueTransition(async () => {
-        await wipeEarlierAccounts(me);
         await saveTokens(device.secureStorage, me.id, tokens);
         await accounts.storeSignedInAccount(me);
         return openAccount(me);

@@ -115,14 +115,16 @@ it('wipes the account’s other phone at its next request', async () => {
   expect(await listStoredData(phone)).toEqual(NO_DATA);
 });
 
-it('wipes a phone that was signed out during the deletion when the address signs in', async () => {
+it('keeps local drives when the server has lost the account and gives its address a new id', async () => {
   const phone = await startPhoneWithUnsentData();
   await phone.services.session.signOut();
-  await (await startSecondPhone(phone)).services.session.deleteAccount();
+  const newServerUser = phone.server.addUser({ email: phone.user.me.email });
+  phone.server.state.users.delete(phone.user.me.id);
 
-  await signIn(phone, phone.server, phone.user);
+  const { account } = await signIn(phone, phone.server, newServerUser);
 
-  expect(await listStoredData(phone)).toMatchObject({ tablesWithRows: ['accounts'], files: [] });
+  expect(account.accountId).not.toBe(phone.account.accountId);
+  expect((await listStoredData(phone)).tablesWithRows).toContain('drives');
 });
 
 it('finishes an interrupted wipe at the next launch', async () => {
