@@ -9,7 +9,7 @@ import { images } from '../../theme/images';
 import { CardBox } from './CardBox';
 import { useCardScale, usePendingImage } from './CardContext';
 import type { PhotoFrame } from './cardDesign';
-import { placePhoto } from './photoPlacement';
+import { computePhotoBox } from './photoPlacement';
 
 interface CardPhotoLayerProps {
   photo: CardPhoto;
@@ -24,10 +24,10 @@ export function CardPhotoLayer({ photo, frame, onLoad, onError }: CardPhotoLayer
   const { uri, focus } = photo;
   const aspectRatio = photo.aspectRatio ?? frame.width / frame.height;
   // The size does not depend on the focus.
-  const { width, height } = placePhoto(frame, aspectRatio, { x: 0, y: 0 });
+  const { width, height } = computePhotoBox(frame, aspectRatio, { x: 0, y: 0 });
 
   const positionStyle = useAnimatedStyle(() => {
-    const { x, y } = placePhoto(frame, aspectRatio, focus.get());
+    const { x, y } = computePhotoBox(frame, aspectRatio, focus.get());
     return { transform: [{ translateX: x * scale }, { translateY: y * scale }] };
   });
 

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { moveFocus, placePhoto } from './photoPlacement';
+import { moveFocus, computePhotoBox } from './photoPlacement';
 
 const FRAME = { x: 0, y: 100, width: 360, height: 400, focusY: 380 };
 const FOCUS = { x: 0.5, y: 0.7 };
@@ -12,7 +12,7 @@ test('the photo covers the frame after any drag', () => {
 
   fc.assert(
     fc.property(aspectRatio, length, length, (ratio, x, y) => {
-      const photo = placePhoto(FRAME, ratio, moveFocus(FRAME, ratio, FOCUS, { x, y }));
+      const photo = computePhotoBox(FRAME, ratio, moveFocus(FRAME, ratio, FOCUS, { x, y }));
 
       expect(Math.max(photo.x, photo.y)).toBeLessThanOrEqual(0);
       expect(photo.x + photo.width).toBeGreaterThan(FRAME.width - 1e-6);
@@ -25,8 +25,8 @@ test('the photo covers the frame after any drag', () => {
 test('a drag moves the photo by its translation', () => {
   const focus = moveFocus(FRAME, LANDSCAPE, FOCUS, { x: 40, y: 0 });
 
-  expect(placePhoto(FRAME, LANDSCAPE, focus).x).toBeCloseTo(
-    placePhoto(FRAME, LANDSCAPE, FOCUS).x + 40,
+  expect(computePhotoBox(FRAME, LANDSCAPE, focus).x).toBeCloseTo(
+    computePhotoBox(FRAME, LANDSCAPE, FOCUS).x + 40,
   );
 });
 

@@ -10,7 +10,7 @@ function clampOffset(offset: number, photoLength: number, frameLength: number): 
 }
 
 /** The photo's box relative to `frame`: it covers the frame, with `focus` as near its target as possible. */
-export function placePhoto(frame: PhotoFrame, aspectRatio: number, focus: PhotoFocus): Box {
+export function computePhotoBox(frame: PhotoFrame, aspectRatio: number, focus: PhotoFocus): Box {
   'worklet';
   const width = Math.max(frame.width, frame.height * aspectRatio);
   const height = Math.max(frame.height, frame.width / aspectRatio);
@@ -30,7 +30,7 @@ export function moveFocus(
   translation: Point,
 ): PhotoFocus {
   'worklet';
-  const photo = placePhoto(frame, aspectRatio, focus);
+  const photo = computePhotoBox(frame, aspectRatio, focus);
   const x = clampOffset(photo.x + translation.x, photo.width, frame.width);
   const y = clampOffset(photo.y + translation.y, photo.height, frame.height);
   // An axis that cannot move in this frame keeps its focus for the other styles and formats.

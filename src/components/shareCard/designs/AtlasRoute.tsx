@@ -10,7 +10,7 @@ import type { Box } from '../cardDesign';
 import { CardRoute } from '../CardRoute';
 import { CardText } from '../CardText';
 import { overlayStyles } from './overlayStyles';
-import { placeMarkLabels } from './placeMarkLabels';
+import { positionMarkLabels } from './positionMarkLabels';
 
 const PADDING = 16;
 const LABEL_SIZE = { width: 32, height: 14 };
@@ -22,7 +22,7 @@ export function AtlasRoute({ content, box }: { content: CardContent; box: Box })
   const coordinates = decodeRoute(polyline).flat();
   const projectCoordinate = createProjection(coordinates, { ...box, padding: PADDING });
   const marks = distanceMarks.map(({ coordinate }) => projectCoordinate(coordinate));
-  const labels = placeMarkLabels(marks, coordinates.map(projectCoordinate), box);
+  const labels = positionMarkLabels(marks, coordinates.map(projectCoordinate), box);
 
   return (
     <>

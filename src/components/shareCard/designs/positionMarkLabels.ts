@@ -7,7 +7,7 @@ const LABEL_DISTANCE = 22;
 const EDGE_MARGIN = 9;
 
 /** For each mark, the label position inside `size` that is farthest from the route and earlier labels. */
-export function placeMarkLabels(
+export function positionMarkLabels(
   marks: Point[],
   route: Point[],
   size: { width: number; height: number },
