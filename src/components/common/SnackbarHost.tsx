@@ -1,8 +1,9 @@
 import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { useSnackbarStore } from '../../hooks/useSnackbar';
 import { Snackbar } from './Snackbar';
 
@@ -14,6 +15,7 @@ const BOTTOM_OFFSET = 80;
 export function SnackbarHost(): ReactNode {
   const { content, hideSnackbar } = useStore(useSnackbarStore());
   const insets = useSafeAreaInsets();
+  const bottom = (useIsKeyboardVisible() ? 0 : insets.bottom) + BOTTOM_OFFSET;
 
   useEffect(() => {
     if (!content) return;
@@ -25,9 +27,7 @@ export function SnackbarHost(): ReactNode {
     return () => clearTimeout(timer);
   }, [content, hideSnackbar]);
 
-  if (!content) return null;
-
-  const { action } = content;
+  const action = content?.action;
   const dismissingAction = action && {
     label: action.label,
     onPress: () => {
@@ -35,5 +35,17 @@ export function SnackbarHost(): ReactNode {
       action.onPress();
     },
   };
-  return <Snackbar {...content} action={dismissingAction} bottom={insets.bottom + BOTTOM_OFFSET} />;
+  return (
+    // It stays mounted, because it learns the keyboard's height only when the keyboard opens.
+    <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
+      <View style={styles.area}>
+        {content && <Snackbar {...content} action={dismissingAction} bottom={bottom} />}
+      </View>
+    </KeyboardAvoidingView>
+  );
 }
+
+const styles = StyleSheet.create({
+  overlay: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+  area: { flex: 1, pointerEvents: 'box-none' },
+});
