@@ -10,6 +10,9 @@ export const fontFamilies = {
   black: 'Inter-Black',
 } as const;
 
+/** The largest system text scale that text follows. */
+export const MAX_FONT_SCALE = 2;
+
 export const textVariants = {
   title: { fontFamily: fontFamilies.black, fontSize: 28, lineHeight: 34, letterSpacing: -0.5 },
   smallTitle: { fontFamily: fontFamilies.black, fontSize: 24, lineHeight: 30, letterSpacing: -0.5 },

@@ -3,9 +3,7 @@ import { Text, type TextProps } from 'react-native';
 
 import type { ColorName } from '../../theme/colors';
 import { useTheme } from '../../theme/ThemeProvider';
-import { type TextVariant, textVariants } from '../../theme/typography';
-
-const MAX_FONT_SCALE = 2;
+import { MAX_FONT_SCALE, type TextVariant, textVariants } from '../../theme/typography';
 
 const DEFAULT_COLORS: Partial<Record<TextVariant, ColorName>> = {
   body: 'secondaryText',

@@ -8,6 +8,7 @@ import { fontFamilies } from '../../theme/typography';
 import { AppText } from './AppText';
 import { InlineMessage } from './InlineMessage';
 import { useSheetKeyboardTarget } from './useSheetKeyboardTarget';
+import { useTextInputAppearance } from './useTextInputAppearance';
 
 interface TextFieldProps extends TextInputProps {
   label: string;
@@ -40,7 +41,8 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactNode {
   const styles = useStyles();
-  const { colors, scheme } = useTheme();
+  const { colors } = useTheme();
+  const inputAppearance = useTextInputAppearance();
   const sheetKeyboardTarget = useSheetKeyboardTarget();
   const [isFocused, setIsFocused] = useState(false);
   const message = error || hint;
@@ -64,10 +66,7 @@ export function TextField({
         <TextInput
           accessibilityLabel={label}
           accessibilityHint={message}
-          keyboardAppearance={scheme}
-          maxFontSizeMultiplier={2}
-          placeholderTextColor={colors.mutedText}
-          selectionColor={colors.accent}
+          {...inputAppearance}
           {...inputProps}
           onFocus={(event) => {
             setIsFocused(true);

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import type { DriveSummary } from '../../analysis/types';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { TitledDrive } from '../../utils/dateFormatters';
+import { joinDetails } from '../../utils/joinDetails';
 import { AppText } from '../common/AppText';
 import { PressableScale } from '../common/PressableScale';
 import { RouteThumbnail } from '../route/RouteThumbnail';
@@ -31,7 +32,10 @@ export function DriveRow({ drive, onPress, subtitle, status }: DriveRowProps): R
         </AppText>
         <AppText variant="caption">
           {subtitle ??
-            `${format.day(drive.startedAt, drive.timeZone)} · ${format.distance(drive.distanceM).text}`}
+            joinDetails([
+              format.day(drive.startedAt, drive.timeZone),
+              format.distance(drive.distanceM).text,
+            ])}
         </AppText>
         {status}
       </View>

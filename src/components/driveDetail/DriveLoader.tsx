@@ -36,7 +36,7 @@ export function DriveLoader({ driveId, children }: DriveLoaderProps): ReactNode 
           icon="trash-outline"
           title={t('drives.detail.missing.title')}
           message={t('drives.detail.missing.message')}
-          action={{ label: t('drives.detail.missing.action'), onPress: navigation.goBack }}
+          action={{ label: t('common.goBack'), onPress: navigation.goBack }}
         />
       );
     }

@@ -39,7 +39,7 @@ export function LockedDrive({ drive }: { drive: Drive }): ReactNode {
         icon="lock-closed"
         title={t('drives.locked.title')}
         message={t('drives.locked.message', { limit: FREE_DRIVE_HISTORY_LIMIT })}
-        action={{ label: t('drives.locked.action'), onPress: () => navigation.navigate('Paywall') }}
+        action={{ label: t('common.seePro'), onPress: () => navigation.navigate('Paywall') }}
       />
       <View style={styles.management}>
         <DriveNotices drive={drive} />

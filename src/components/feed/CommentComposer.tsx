@@ -5,18 +5,17 @@ import { TextInput, useWindowDimensions, View } from 'react-native';
 import { useViewer } from '../../hooks/social/useViewer';
 import { countRemainingCharacters } from '../../services/social/commentThread';
 import { createThemedStyles } from '../../theme/createThemedStyles';
-import { useTheme } from '../../theme/ThemeProvider';
 import { radii } from '../../theme/tokens';
-import { fontFamilies } from '../../theme/typography';
+import { fontFamilies, MAX_FONT_SCALE } from '../../theme/typography';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
+import { useTextInputAppearance } from '../common/useTextInputAppearance';
 import { UserAvatar } from '../social/UserAvatar';
 import { FooterBar } from './FooterBar';
 
 const COUNTER_THRESHOLD = 50;
 const LINE_HEIGHT = 20;
 const VERTICAL_PADDING = 14;
-const MAX_FONT_SCALE = 2;
 
 interface CommentComposerProps {
   value: string;
@@ -34,7 +33,7 @@ export function CommentComposer({
 }: CommentComposerProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { colors, scheme } = useTheme();
+  const inputAppearance = useTextInputAppearance();
   const viewer = useViewer();
   const remainingCount = countRemainingCharacters(value);
   const isTooLong = remainingCount < 0;
@@ -67,10 +66,7 @@ export function CommentComposer({
           onChangeText={onChange}
           multiline
           autoFocus={autoFocus}
-          keyboardAppearance={scheme}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-          placeholderTextColor={colors.mutedText}
-          selectionColor={colors.accent}
+          {...inputAppearance}
           style={[styles.input, value === '' && { maxHeight: oneLineHeight }]}
         />
         <IconButton

@@ -9,6 +9,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useAccountServices } from '../../hooks/useServices';
 import { spacing } from '../../theme/tokens';
+import { joinDetails } from '../../utils/joinDetails';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { InlineMessage } from '../common/InlineMessage';
@@ -16,8 +17,6 @@ import { OptionsButton } from '../social/OptionsButton';
 import { DriveCardPhoto } from './DriveCardPhoto';
 import { PostActions } from './PostActions';
 import { PostAuthor } from './PostAuthor';
-
-const preventWrapping = (text: string) => text.replaceAll(' ', '\u00a0');
 
 export const DriveCard = memo(function DriveCard({ post }: { post: PostCard }): ReactNode {
   const { t } = useTranslation();
@@ -60,7 +59,7 @@ export const DriveCard = memo(function DriveCard({ post }: { post: PostCard }): 
       )}
       <PostActions post={post} style={styles.actions}>
         <AppText variant="caption" align="right" numberOfLines={2} style={styles.terrain}>
-          {isNarrow ? corners : [corners, climb].map(preventWrapping).join(' · ')}
+          {isNarrow ? corners : joinDetails([corners, climb])}
         </AppText>
       </PostActions>
     </Card>

@@ -20,7 +20,7 @@ export function PostAuthor({ post, ...rowProps }: PostAuthorProps): ReactNode {
   const details = [
     relativeTime,
     post.car && formatCarName(post.car),
-    post.source === 'imported' && t('feed.card.imported'),
+    post.source === 'imported' && t('drives.imported'),
   ];
   return (
     <UserRow

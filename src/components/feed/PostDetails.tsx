@@ -32,11 +32,14 @@ export function PostDetails({ card, post }: PostDetailsProps): ReactNode {
   const distance = usePostDistance(card);
   const isNarrow = useIsNarrowScreen();
   const statistics: Statistic[] = [
-    { label: t('feed.post.elevationGain'), ...format.elevation(card.elevGainM) },
-    { label: t('feed.post.corners'), value: format.number(card.cornerCount) },
+    { label: t('drives.statistics.elevGain'), ...format.elevation(card.elevGainM) },
+    { label: t('drives.statistics.corners'), value: format.number(card.cornerCount) },
   ];
   if (post) {
-    statistics.push({ label: t('feed.post.twistIndex'), ...format.twistIndex(post.twistIndex) });
+    statistics.push({
+      label: t('drives.statistics.twistIndex'),
+      ...format.twistIndex(post.twistIndex),
+    });
   }
 
   const title = format.driveTitle(card);

@@ -1,12 +1,10 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { Moment } from '../../models/drive';
-import { spacing } from '../../theme/tokens';
 import { getPenalties } from '../../utils/moments';
-import { AppText } from '../common/AppText';
-import { IconCircle } from '../common/IconCircle';
+import { DescriptionRow } from '../common/DescriptionRow';
 import { RowGroup } from '../common/RowGroup';
 import { SectionHeader } from '../common/SectionHeader';
 import { TextLink } from '../common/TextLink';
@@ -58,20 +56,15 @@ export function CostPoints({ moments, timeZone, onSelect }: CostPointsProps): Re
           />
         )}
         {penalties.length === 0 && (
-          <View style={styles.emptyRow}>
-            <IconCircle name="checkmark" color="green" size={32} />
-            <View style={styles.emptyText}>
-              <AppText variant="strong">{t('drives.costPoints.none.title')}</AppText>
-              <AppText variant="caption">{t('drives.costPoints.none.message')}</AppText>
-            </View>
-          </View>
+          <DescriptionRow
+            icon="checkmark"
+            iconColor="green"
+            iconSize={32}
+            title={t('drives.costPoints.none.title')}
+            description={t('drives.costPoints.none.message')}
+          />
         )}
       </RowGroup>
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  emptyRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: 14 },
-  emptyText: { flex: 1 },
-});

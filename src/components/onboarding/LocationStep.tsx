@@ -1,11 +1,8 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { useLocationAccess } from '../../hooks/useLocationAccess';
-import { spacing } from '../../theme/tokens';
-import { AppText } from '../common/AppText';
-import { IconCircle } from '../common/IconCircle';
+import { DescriptionRow } from '../common/DescriptionRow';
 import { PillButton } from '../common/PillButton';
 import { RowGroup } from '../common/RowGroup';
 import { StepLayout, type StepProps } from './StepLayout';
@@ -48,20 +45,14 @@ export function LocationStep({ header, onComplete }: StepProps): ReactNode {
     >
       <RowGroup>
         {EXPLANATIONS.map(({ name, icon }) => (
-          <View key={name} style={styles.row}>
-            <IconCircle name={icon} size={40} />
-            <View style={styles.text}>
-              <AppText variant="strong">{t(`onboarding.location.${name}.title`)}</AppText>
-              <AppText variant="caption">{t(`onboarding.location.${name}.message`)}</AppText>
-            </View>
-          </View>
+          <DescriptionRow
+            key={name}
+            icon={icon}
+            title={t(`onboarding.location.${name}.title`)}
+            description={t(`onboarding.location.${name}.message`)}
+          />
         ))}
       </RowGroup>
     </StepLayout>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.lg },
-  text: { flex: 1, gap: 2 },
-});

@@ -42,7 +42,7 @@ export function NewRoad({ drive, backIcon, onSaved }: NewRoadProps): ReactNode {
           message={t('roads.editor.unusable.message', {
             distance: format.distance(MIN_ROAD_LENGTH_M).text,
           })}
-          action={{ label: t('roads.detail.goBack'), onPress: navigation.goBack }}
+          action={{ label: t('common.goBack'), onPress: navigation.goBack }}
         />
       );
     }

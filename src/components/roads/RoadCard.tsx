@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { RoadWithRuns } from '../../services/roads/roadQueries';
 import { spacing } from '../../theme/tokens';
+import { joinDetails } from '../../utils/joinDetails';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { Divider } from '../common/Divider';
@@ -19,11 +20,6 @@ const SHAPE_HEIGHT = 134;
 interface RoadCardProps {
   road: RoadWithRuns;
   onPress: () => void;
-}
-
-/** No-break spaces make the line wrap only between details. */
-function joinDetails(details: string[]): string {
-  return details.map((detail) => detail.replaceAll(' ', '\u00a0')).join(' · ');
 }
 
 export function RoadCard({ road, onPress }: RoadCardProps): ReactNode {

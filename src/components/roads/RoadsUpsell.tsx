@@ -14,7 +14,7 @@ export function RoadsUpsell(): ReactNode {
       artwork={<RouteArtwork variant="road" />}
       title={t('roads.empty.title')}
       message={t('roads.empty.message')}
-      action={{ label: t('roads.empty.upgrade'), onPress: () => navigation.navigate('Paywall') }}
+      action={{ label: t('common.seePro'), onPress: () => navigation.navigate('Paywall') }}
     />
   );
 }

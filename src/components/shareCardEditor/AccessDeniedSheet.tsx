@@ -27,7 +27,7 @@ export function AccessDeniedSheet({ isOpen, onClose }: AccessDeniedSheetProps): 
       title={t('shareCard.denied.title')}
       message={t('shareCard.denied.message')}
       confirmLabel={t('shareCard.denied.confirm')}
-      cancelLabel={t('shareCard.denied.cancel')}
+      cancelLabel={t('common.notNow')}
       onConfirm={openSettings}
       onClose={onClose}
     />

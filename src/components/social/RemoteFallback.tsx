@@ -32,7 +32,7 @@ export function RemoteFallback({
   function renderContent() {
     if (status === 'loading') return placeholder;
     if (status === 'unavailable' && unavailable) {
-      const action = { label: t('social.goBack'), onPress: navigation.goBack };
+      const action = { label: t('common.goBack'), onPress: navigation.goBack };
       return <EmptyView icon="eye-off-outline" {...unavailable} action={action} />;
     }
     return <ErrorView title={errorTitle} onRetry={retry} />;

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
 import { createThemedStyles } from '../../theme/createThemedStyles';
-import { useTheme } from '../../theme/ThemeProvider';
 import { radii, spacing } from '../../theme/tokens';
 import { fontFamilies } from '../../theme/typography';
 import { NICKNAME_MAX_LENGTH } from '../../utils/nickname';
 import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
+import { useTextInputAppearance } from '../common/useTextInputAppearance';
 
 /** A nickname, and the @ that may precede it. */
 const MAX_QUERY_LENGTH = NICKNAME_MAX_LENGTH + 1;
@@ -21,7 +21,7 @@ interface SearchFieldProps {
 export function SearchField({ value, onChange }: SearchFieldProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { colors, scheme } = useTheme();
+  const inputAppearance = useTextInputAppearance();
   return (
     <View style={styles.field}>
       <Icon name="search" color="mutedText" />
@@ -36,10 +36,7 @@ export function SearchField({ value, onChange }: SearchFieldProps): ReactNode {
         autoComplete="off"
         autoCorrect={false}
         returnKeyType="search"
-        keyboardAppearance={scheme}
-        maxFontSizeMultiplier={2}
-        placeholderTextColor={colors.mutedText}
-        selectionColor={colors.accent}
+        {...inputAppearance}
         style={styles.input}
       />
       {value !== '' && (

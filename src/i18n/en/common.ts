@@ -1,7 +1,9 @@
 export const common = {
   appName: 'Legato',
   back: 'Back',
+  goBack: 'Go back',
   cancel: 'Cancel',
+  notNow: 'Not now',
   close: 'Close',
   done: 'Done',
   save: 'Save',
@@ -12,6 +14,7 @@ export const common = {
   sheet: 'Sheet',
   pro: 'Pro',
   unlock: 'Unlock',
+  seePro: 'See Legato Pro',
   today: 'Today',
   yesterday: 'Yesterday',
   slowNotice: 'This is taking a while.',

@@ -43,7 +43,6 @@ export const dataExport = {
   locked: {
     title: 'Take your data with you',
     message: 'With Legato Pro you can export every drive, car and road as one file.',
-    action: 'See Legato Pro',
   },
   leave: {
     title: 'Stop the export?',

@@ -39,7 +39,7 @@ export const drives = {
     },
   },
   detail: {
-    period: '{{date}} · {{start}} to {{end}}',
+    period: '{{date}} · {{start}}\u00a0to\u00a0{{end}}',
     scoredSubtitle: '{{distance}} · Smoothness {{score}}',
     brakingOnlySubtitle: '{{distance}} · {{score}}, braking only',
     editTitle: 'Edit title',
@@ -59,7 +59,6 @@ export const drives = {
     missing: {
       title: 'This drive is gone',
       message: 'It was deleted, here or on another phone.',
-      action: 'Go back',
     },
   },
   statistics: {
@@ -176,7 +175,7 @@ export const drives = {
   locked: {
     title: 'This drive is safe',
     message: 'Free shows your latest {{limit}} drives. Pro opens this one and all the others.',
-    action: 'See Legato Pro',
+
     makePrivate: 'Make private',
     audience: 'Shared with: {{audience}}',
     isPrivate: 'Only you can see this drive.',

@@ -27,7 +27,7 @@ export const feed = {
     cornerCount_one: '{{corners}} corner',
     cornerCount_other: '{{corners}} corners',
     elevationGain: '{{elevation}} up',
-    imported: 'Imported',
+
     hiddenByModerator: 'Hidden by a moderator. Only you can see it.',
   },
   post: {
@@ -41,9 +41,7 @@ export const feed = {
     endsHidden: 'The route’s start and end are hidden.',
     ownPost: 'Speeds, times and moments are only there.',
     openDriveDetail: 'Open full drive',
-    elevationGain: 'Elev gain',
-    corners: 'Corners',
-    twistIndex: 'Twist index',
+
     allComments: 'See all',
   },
   comments: {

@@ -42,8 +42,7 @@ export const garage = {
   upsell: {
     title: 'Room for every car',
     message: 'The free plan has one car. Legato Pro holds as many as you drive.',
-    confirm: 'See Legato Pro',
-    cancel: 'Not now',
+
     downgradeTitle: 'One active car',
     downgradeMessage: 'On the free plan, choose it from a car’s menu.',
   },

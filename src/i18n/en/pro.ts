@@ -48,7 +48,7 @@ export const pro = {
     freeSummary: 'Unlimited recording, your latest 15 drives, three share styles and one car.',
     included: 'Included',
     proAdds: 'Pro adds',
-    seePro: 'See Legato Pro',
+
     manage: 'Manage in the store',
     downgrade: 'If Pro ends, nothing is deleted. It all unlocks again when you return.',
   },

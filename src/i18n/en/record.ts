@@ -151,6 +151,5 @@ export const record = {
     },
     allow: 'Continue',
     openSettings: 'Open Settings',
-    notNow: 'Not now',
   },
 } as const;

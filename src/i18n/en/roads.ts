@@ -14,7 +14,6 @@ export const roads = {
   empty: {
     title: 'Keep the roads you love',
     message: 'Save a stretch once. Each time you drive it, see how much smoother you’ve become.',
-    upgrade: 'See Legato Pro',
   },
   restoreFailed: {
     title: 'Your roads aren’t here yet',
@@ -57,7 +56,6 @@ export const roads = {
     directionsFailed: 'No maps app could open the directions.',
     rename: 'Rename road',
     missing: { title: 'This road was deleted', message: 'The drives on it are still yours.' },
-    goBack: 'Go back',
   },
   runs: {
     title: 'Your runs',

@@ -45,7 +45,6 @@ export const shareCard = {
     title: 'Allow Legato to add photos',
     message: 'Turn on photo access in Settings to save this card. Sharing works without it.',
     confirm: 'Open Settings',
-    cancel: 'Not now',
   },
   card: {
     distance: 'Distance',

@@ -1,5 +1,4 @@
 export const social = {
-  goBack: 'Go back',
   loadMore: 'Show more',
   loadMoreError: 'Couldn’t load more.',
   loadingMore: 'Loading more',

@@ -41,7 +41,7 @@ export function ExportScreen({ navigation }: ScreenProps<'Export'>): ReactNode {
           title={t('dataExport.locked.title')}
           message={t('dataExport.locked.message')}
           action={{
-            label: t('dataExport.locked.action'),
+            label: t('common.seePro'),
             onPress: () => navigation.navigate('Paywall'),
           }}
         />

@@ -66,7 +66,7 @@ export function CarFormScreen({ navigation, route }: ScreenProps<'CarForm'>): Re
           icon="car-sport-outline"
           title={t('garage.form.missingTitle')}
           message={t('garage.form.missingMessage')}
-          action={{ label: t('common.back'), onPress: () => navigation.goBack() }}
+          action={{ label: t('common.goBack'), onPress: () => navigation.goBack() }}
         />
       )}
     </Screen>

@@ -140,8 +140,8 @@ export function GarageScreen({ navigation }: ScreenProps<'Garage'>): ReactNode {
         icon="car-sport"
         title={t('garage.upsell.title')}
         message={t('garage.upsell.message')}
-        confirmLabel={t('garage.upsell.confirm')}
-        cancelLabel={t('garage.upsell.cancel')}
+        confirmLabel={t('common.seePro')}
+        cancelLabel={t('common.notNow')}
         onConfirm={openPaywall}
         onClose={closeSheet}
       />

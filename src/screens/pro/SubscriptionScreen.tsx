@@ -53,10 +53,7 @@ export function SubscriptionScreen({ navigation }: ScreenProps<'Subscription'>):
         {isPro ? (
           <InlineMessage icon="shield-checkmark-outline" text={t('pro.subscription.downgrade')} />
         ) : (
-          <PillButton
-            label={t('pro.subscription.seePro')}
-            onPress={() => navigation.navigate('Paywall')}
-          />
+          <PillButton label={t('common.seePro')} onPress={() => navigation.navigate('Paywall')} />
         )}
         {billing && (
           <PillButton

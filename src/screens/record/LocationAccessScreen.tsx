@@ -31,7 +31,7 @@ export function LocationAccessScreen({ navigation }: ScreenProps<'LocationAccess
         onPress={canShowDialog ? requestAccess : openSettings}
       />
       <PillButton
-        label={t('record.access.notNow')}
+        label={t('common.notNow')}
         variant="ghost"
         size="medium"
         onPress={() => navigation.goBack()}

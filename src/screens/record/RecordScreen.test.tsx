@@ -104,6 +104,18 @@ describe('the car picker', () => {
     await waitFor(() => expect(getState(phone).recording?.carId).toBe(carId));
   });
 
+  test('offers Pro for a car that the free plan cannot use', async () => {
+    const phone = await startPhone();
+    await addCar(phone.account);
+    await addCar(phone.account);
+    renderApp(phone);
+
+    await pressControl(/Change car/);
+    await pressControl(/Pro/, 'radio');
+
+    expect(await screen.findByText('Unlimited cars')).toBeOnTheScreen();
+  });
+
   test('offers to add a car to an empty garage', async () => {
     await openRecord();
 

@@ -23,7 +23,7 @@ export function RoadDetailScreen({ route, navigation }: ScreenProps<'RoadDetail'
         icon="trash-outline"
         title={t('roads.detail.missing.title')}
         message={t('roads.detail.missing.message')}
-        action={{ label: t('roads.detail.goBack'), onPress: navigation.goBack }}
+        action={{ label: t('common.goBack'), onPress: navigation.goBack }}
       />
     );
   }
