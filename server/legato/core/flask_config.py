@@ -3,6 +3,7 @@
 from datetime import timedelta
 
 from jwt import Key
+from pydantic_core import from_json
 
 from legato.core.http import MAX_JSON_BODY_BYTES
 from legato.core.settings import SETTINGS_CONFIG_KEY, Settings
@@ -51,6 +52,8 @@ def build_engine_options(settings: Settings) -> dict[str, object]:
         "max_overflow": 0,
         "pool_timeout": settings.database_statement_timeout_s,
         "hide_parameters": True,
+        # Several times faster than the standard library on a page of moments.
+        "json_deserializer": from_json,
         "connect_args": {
             "connect_timeout": settings.database_connect_timeout_s,
             "tcp_user_timeout": statement_timeout_ms,

@@ -3,7 +3,7 @@ from uuid import UUID
 
 from pydantic import JsonValue
 from sqlalchemy import ForeignKey, Index, Text, false, text, true
-from sqlalchemy.dialects.postgresql import ARRAY, JSONB
+from sqlalchemy.dialects.postgresql import ARRAY, JSON
 from sqlalchemy.orm import Mapped, mapped_column
 
 from legato.models.base import Base, CreatedAt, UuidPrimaryKey, enum_type
@@ -100,10 +100,7 @@ class Drive(Synced, Base):
     polyline: Mapped[list[str]] = mapped_column(ARRAY(Text))
     shared_polyline: Mapped[list[str]] = mapped_column(ARRAY(Text))
     # Moments never change and are only read with their drive, so they need no table.
+    # JSON rather than JSONB, whose every read formats each number again.
     moments: Mapped[list[dict[str, JsonValue]]] = mapped_column(
-        JSONB, default=list, server_default="[]"
+        JSON, default=list, server_default="[]"
     )
-
-    @property
-    def is_hidden_by_moderator(self) -> bool:
-        return self.hidden_at is not None

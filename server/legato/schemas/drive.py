@@ -4,7 +4,14 @@ from datetime import datetime, timedelta
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import AfterValidator, Field, ValidationInfo, field_validator
+from pydantic import (
+    AfterValidator,
+    Field,
+    GetPydanticSchema,
+    TypeAdapter,
+    ValidationInfo,
+    field_validator,
+)
 
 from legato.core.clock import get_utc_now
 from legato.models.enums import Audience, DriveSource, UnscoredReason
@@ -57,6 +64,15 @@ class Moment(Schema):
     points_lost: Quantity
 
 
+# Moments are stored in their wire format, so a response documents them and passes them through.
+StoredMoments = Annotated[
+    object,
+    GetPydanticSchema(
+        get_pydantic_json_schema=lambda _, handler: handler(TypeAdapter(list[Moment]).core_schema)
+    ),
+]
+
+
 class DriveContent(Schema):
     """The fields that the device computes and the server stores unchanged."""
 
@@ -78,7 +94,6 @@ class DriveContent(Schema):
     corner_points_lost: Quantity | None
     motion_coverage: Annotated[float, Field(ge=0, le=1)]
     unscored_reason: UnscoredReason | None
-    moments: Annotated[list[Moment], Field(fail_fast=True)]
 
 
 class DriveCreate(DriveContent):
@@ -95,6 +110,7 @@ class DriveCreate(DriveContent):
     shared_polyline: Route
     thumbnail_polyline: ThumbnailRoute
     shared_thumbnail_polyline: ThumbnailRoute
+    moments: Annotated[list[Moment], Field(fail_fast=True)]
 
     @field_validator("started_at")
     @classmethod
@@ -139,6 +155,7 @@ class Drive(DriveContent):
     shared_polyline: list[str]
     thumbnail_polyline: list[str]
     shared_thumbnail_polyline: list[str]
+    moments: StoredMoments
     is_hidden_by_moderator: bool
     created_at: datetime
     revision: int

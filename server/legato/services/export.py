@@ -1,15 +1,18 @@
-"""Pages through a user's records, one section after another."""
+"""Pages through a user's records, newest first across all sections."""
 
 from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import (
     SQLColumnExpression,
+    desc,
     func,
+    literal_column,
     select,
+    union_all,
 )
 
-from legato.core.pagination import InvalidCursorError, Keyset, decode_cursor, encode_cursor
+from legato.core.pagination import Keyset, decode_cursor, encode_cursor
 from legato.models.auth import UserSession
 from legato.models.billing import Receipt, Subscription
 from legato.models.enums import MediaKind
@@ -52,9 +55,10 @@ def build_relation_section(
     model: type[Follow | Block],
     own_id: SQLColumnExpression[UUID],
     other_id: SQLColumnExpression[UUID],
+    *extra_columns: SQLColumnExpression[datetime | None],
 ) -> AnySelect:
-    statement = (
-        select(model.__table__, other_id.label("user_id"), User.nickname)
+    statement: AnySelect = (
+        select(other_id.label("user_id"), User.nickname, model.created_at, *extra_columns)
         .join(User, User.id == other_id)
         .where(own_id == VIEWER_ID)
     )
@@ -64,17 +68,23 @@ def build_relation_section(
 # Blocks and reports by other users are left out, because they would identify those users.
 SECTIONS = {
     "comments": build_section(
-        select(Comment.__table__).where(
-            Comment.author_id == VIEWER_ID, Comment.deleted_at.is_(None)
-        ),
+        select(
+            Comment.id, Comment.drive_id, Comment.body, Comment.created_at, Comment.hidden_at
+        ).where(Comment.author_id == VIEWER_ID, Comment.deleted_at.is_(None)),
         Comment.created_at,
         Comment.id,
     ),
     "likes": build_section(
-        select(Like.__table__).where(Like.user_id == VIEWER_ID), Like.created_at, Like.drive_id
+        select(Like.drive_id, Like.created_at).where(Like.user_id == VIEWER_ID),
+        Like.created_at,
+        Like.drive_id,
     ),
-    "following": build_relation_section(Follow, Follow.follower_id, Follow.followee_id),
-    "followers": build_relation_section(Follow, Follow.followee_id, Follow.follower_id),
+    "following": build_relation_section(
+        Follow, Follow.follower_id, Follow.followee_id, Follow.accepted_at
+    ),
+    "followers": build_relation_section(
+        Follow, Follow.followee_id, Follow.follower_id, Follow.accepted_at
+    ),
     "blocks": build_relation_section(Block, Block.blocker_id, Block.blocked_id),
     "reports": build_section(
         select(
@@ -101,12 +111,16 @@ SECTIONS = {
         Subscription.id,
     ),
     "receipts": build_section(
-        select(Receipt.__table__).where(Receipt.user_id == VIEWER_ID),
+        select(Receipt.store, Receipt.status, Receipt.refusal_reason, Receipt.created_at).where(
+            Receipt.user_id == VIEWER_ID
+        ),
         Receipt.created_at,
         Receipt.id,
     ),
     "sessions": build_section(
-        select(UserSession.__table__).where(UserSession.user_id == VIEWER_ID),
+        select(UserSession.created_at, UserSession.expires_at).where(
+            UserSession.user_id == VIEWER_ID
+        ),
         UserSession.created_at,
         UserSession.id,
     ),
@@ -120,38 +134,55 @@ SECTIONS = {
 }
 
 
+def build_page_statement() -> AnySelect:
+    """Select each section's name and its records as JSON, in one round trip."""
+    subqueries = {name: section.subquery(name + "_section") for name, section in SECTIONS.items()}
+    page = (
+        union_all(
+            *(
+                select(
+                    literal_column(f"'{name}'").label("section_name"),
+                    rows.c.page_timestamp,
+                    rows.c.page_id,
+                    func.row_to_json(rows.table_valued()).label("record"),
+                )
+                for name, rows in subqueries.items()
+            )
+        )
+        .order_by(desc("page_timestamp"), desc("page_id"))
+        # Two sections can share a keyset, and the next page starts after it.
+        .fetch(ROW_LIMIT, with_ties=True)
+        .subquery()
+    )
+    records = func.json_agg(page.c.record).aggregate_order_by(
+        page.c.page_timestamp.desc(), page.c.page_id.desc()
+    )
+    return select(page.c.section_name, records.label("records")).group_by(page.c.section_name)
+
+
+SELECT_PAGE = build_page_statement()
+
+
 def get_export_page(user: CurrentUser, cursor: str | None) -> ExportPage:
     require_pro(user, "Export")
-    section_names, keyset = parse_cursor(cursor)
-    records: dict[str, object] = {name: [] for name in SECTIONS}
-    remaining_count = PAGE_SIZE
+    keyset = FIRST_PAGE_KEYSET if cursor is None else decode_cursor(cursor)
+    rows = execute_statement(
+        SELECT_PAGE,
+        viewer_id=user.id,
+        cursor_timestamp=keyset.timestamp,
+        cursor_id=keyset.id,
+        row_limit=PAGE_SIZE,
+    )
+    sections = {row.section_name: row.records for row in rows}
     next_cursor = None
-    for name in section_names:
-        rows = execute_statement(
-            SECTIONS[name],
-            viewer_id=user.id,
-            cursor_timestamp=keyset.timestamp,
-            cursor_id=keyset.id,
-            row_limit=remaining_count,
-        ).all()
-        # As dicts, because Pydantic tries each camelCase alias first, and a miss on a row is slow.
-        records[name] = [row._asdict() for row in rows]
-        remaining_count -= len(rows)
-        keyset = FIRST_PAGE_KEYSET
-        if remaining_count == 0:
-            next_cursor = f"{name}.{encode_cursor(rows[-1].page_timestamp, rows[-1].page_id)}"
-            break
+    if sum(map(len, sections.values())) >= PAGE_SIZE:
+        next_cursor = encode_cursor(*min(get_keyset(records[-1]) for records in sections.values()))
     return ExportPage(
-        user=get_me(user.id), records=ExportRecords.model_validate(records), next_cursor=next_cursor
+        user=get_me(user.id),
+        records=ExportRecords.model_validate({name: sections.get(name, []) for name in SECTIONS}),
+        next_cursor=next_cursor,
     )
 
 
-def parse_cursor(cursor: str | None) -> tuple[list[str], Keyset]:
-    """Return the names of the sections left to read, and the position within the first."""
-    section_names = list(SECTIONS)
-    if cursor is None:
-        return section_names, FIRST_PAGE_KEYSET
-    name, _, position = cursor.partition(".")
-    if name not in SECTIONS:
-        raise InvalidCursorError
-    return section_names[section_names.index(name) :], decode_cursor(position)
+def get_keyset(record: dict[str, str]) -> Keyset:
+    return Keyset(datetime.fromisoformat(record["page_timestamp"]), UUID(record["page_id"]))

@@ -18,10 +18,13 @@ from legato.services.moderation.blocked_terms import contains_blocked_term, reje
 from legato.services.representations import build_response
 from legato.services.revisions import lock_user
 from legato.services.social.follows import accept_all_follow_requests
+from legato.services.social.statements import TARGET_USER_ID, AnyRow, execute_statement
 from legato.services.synced_entities import apply_changes
 
+SELECT_USER = select(User).where(User.id == TARGET_USER_ID)
 
-def serialize_me(user: User) -> Me:
+
+def serialize_me(user: User | AnyRow) -> Me:
     return build_response(
         Me,
         user,
@@ -32,7 +35,7 @@ def serialize_me(user: User) -> Me:
 
 
 def get_me(user_id: UUID) -> Me:
-    user = db.session.get(User, user_id)
+    user = execute_statement(SELECT_USER, target_user_id=user_id).first()
     if user is None:
         raise AccountDeletedError
     return serialize_me(user)

@@ -2,7 +2,7 @@
 
 from collections.abc import Sequence
 from itertools import accumulate
-from typing import NamedTuple, TypeVar
+from typing import NamedTuple
 from uuid import UUID
 
 from sqlalchemy import (
@@ -16,7 +16,6 @@ from sqlalchemy import (
     union_all,
 )
 
-from legato.core.extensions import db
 from legato.core.http import BYTES_PER_MB
 from legato.models.car import Car
 from legato.models.drive import Drive
@@ -25,12 +24,11 @@ from legato.models.road import Road, RoadRun
 from legato.models.sync import Synced, Tombstone
 from legato.schemas import road as road_schemas
 from legato.schemas.sync import SyncPage
-from legato.services.representations import serialize_car, serialize_drive
+from legato.services.representations import build_response, serialize_car, serialize_drive
+from legato.services.social.statements import AnyRow, execute_statement
 
 MAX_PAGE_CHANGE_COUNT = 250
 MAX_PAGE_BYTES = 4 * BYTES_PER_MB
-
-SyncedT = TypeVar("SyncedT", bound=Synced)
 
 
 class Change(NamedTuple):
@@ -67,7 +65,7 @@ SELECT_REVISION_RANGE: dict[type[Synced], Executable] = {
 
 
 def get_sync_page(owner_id: UUID, cursor: int) -> SyncPage:
-    rows = db.session.connection().execute(SELECT_CHANGES, {"owner_id": owner_id, "cursor": cursor})
+    rows = execute_statement(SELECT_CHANGES, owner_id=owner_id, cursor=cursor)
     changes = limit_page_bytes([Change(*row) for row in rows])
     remaining_count = changes[0].total_count - len(changes) if changes else 0
 
@@ -76,11 +74,11 @@ def get_sync_page(owner_id: UUID, cursor: int) -> SyncPage:
         cars=[serialize_car(car) for car in load_changed_rows(Car, owner_id, changes)],
         drives=[serialize_drive(drive) for drive in load_changed_rows(Drive, owner_id, changes)],
         roads=[
-            road_schemas.Road.model_validate(road)
+            build_response(road_schemas.Road, road)
             for road in load_changed_rows(Road, owner_id, changes)
         ],
         road_runs=[
-            road_schemas.RoadRun.model_validate(run)
+            build_response(road_schemas.RoadRun, run)
             for run in load_changed_rows(RoadRun, owner_id, changes)
         ],
         deleted_car_ids=get_deleted_ids(tombstones, EntityType.CAR),
@@ -100,15 +98,16 @@ def limit_page_bytes(changes: list[Change]) -> list[Change]:
 
 
 def load_changed_rows(
-    model: type[SyncedT], owner_id: UUID, changes: list[Change]
-) -> Sequence[SyncedT]:
+    model: type[Synced], owner_id: UUID, changes: list[Change]
+) -> Sequence[AnyRow]:
     """A row that changed again meanwhile has a higher revision and arrives with a later page."""
     revisions = [change.revision for change in changes if change.model_name == model.__name__]
     if not revisions:
         return []
-    parameters = {"owner_id": owner_id, "first": revisions[0], "last": revisions[-1]}
-    return db.session.scalars(SELECT_REVISION_RANGE[model], parameters).all()
+    return execute_statement(
+        SELECT_REVISION_RANGE[model], owner_id=owner_id, first=revisions[0], last=revisions[-1]
+    ).all()
 
 
-def get_deleted_ids(tombstones: Sequence[Tombstone], entity_type: EntityType) -> list[UUID]:
+def get_deleted_ids(tombstones: Sequence[AnyRow], entity_type: EntityType) -> list[UUID]:
     return [tombstone.entity_id for tombstone in tombstones if tombstone.entity_type is entity_type]

@@ -1,6 +1,9 @@
+from datetime import timedelta
+
 import pytest
 
 from legato.core.extensions import db
+from legato.models.social import Follow
 from legato.services import export
 from tests.support.accounts import Account, create_account
 from tests.support.client import read_error, read_json
@@ -8,6 +11,7 @@ from tests.support.factories import create_drive
 from tests.support.moderation import create_admin_client
 from tests.support.payloads import Json
 from tests.support.populated_account import PopulatedAccount, create_populated_account
+from tests.support.rows import backdate_all_rows
 
 SYNCED_TABLES = {"cars", "drives", "roads", "road_runs", "tombstones"}
 EXPORTED_TABLES = {
@@ -92,7 +96,18 @@ def test_pages_concatenate_to_the_complete_export(
     assert read_all_records(populated.account) == expected_records
 
 
-@pytest.mark.parametrize("cursor", ["", "likes", "likes.1", "users.1_" + "0" * 32])
+def test_records_with_equal_keysets_are_not_lost_between_pages(
+    populated: PopulatedAccount, monkeypatch: pytest.MonkeyPatch
+) -> None:
+    backdate_all_rows(Follow, "created_at", timedelta(days=1))
+    monkeypatch.setattr(export, "PAGE_SIZE", 1)
+
+    records = read_all_records(populated.account)
+
+    assert records["following"][0]["userId"] == records["followers"][0]["userId"]
+
+
+@pytest.mark.parametrize("cursor", ["", "likes", "1_likes", "9" * 30 + "_" + "0" * 32])
 def test_invalid_cursor_is_refused(cursor: str) -> None:
     client = create_account(is_pro=True).client
 

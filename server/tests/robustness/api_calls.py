@@ -89,7 +89,7 @@ def build_valid_calls(owner: PopulatedAccount) -> dict[str, ApiCall]:
         "refreshSession": ApiCall(body={"refreshToken": owner.account.refresh_token}),
         "patchMe": ApiCall(body={**profile, "avatarUrl": photo_url, "activeCarId": car["id"]}),
         "getNicknameAvailability": ApiCall(query={"nickname": "nickname"}),
-        "getExport": ApiCall(query={"cursor": f"likes.{PAGE['cursor']}"}),
+        "getExport": ApiCall(query={"cursor": PAGE["cursor"]}),
         "getSyncPage": ApiCall(query={"cursor": "0"}),
         "uploadMedia": ApiCall(form={"kind": "image"}),
         "getImage": ApiCall(image),

@@ -646,7 +646,7 @@ def upgrade() -> None:
         sa.Column("polyline", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("shared_polyline", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column(
-            "moments", postgresql.JSONB(astext_type=sa.Text()), server_default="[]", nullable=False
+            "moments", postgresql.JSON(astext_type=sa.Text()), server_default="[]", nullable=False
         ),
         sa.Column("owner_id", sa.Uuid(), nullable=False),
         sa.Column("revision", sa.BigInteger(), nullable=False),

@@ -3,7 +3,7 @@
 import logging
 from uuid import UUID
 
-from sqlalchemy import func, select, update
+from sqlalchemy import bindparam, func, select, update
 
 from legato.core.clock import get_utc_now
 from legato.core.extensions import db
@@ -22,6 +22,12 @@ from legato.services.revisions import find_and_lock_user, lock_user
 ACKNOWLEDGE_TASK = "billing.acknowledge_purchase"
 
 logger = logging.getLogger(__name__)
+
+DETACH_REFUNDED = (
+    update(Subscription)
+    .filter_by(user_id=bindparam("owner_id"), state=PurchaseState.REVOKED)
+    .values(user_id=None)
+)
 
 
 def lock_subscriptions() -> None:
@@ -174,8 +180,4 @@ def enqueue_pending_acknowledgements() -> None:
 
 def detach_refunded_subscriptions(user_id: UUID) -> None:
     """Let refunds outlive the account, or a new account could replay the original receipt."""
-    db.session.execute(
-        update(Subscription)
-        .filter_by(user_id=user_id, state=PurchaseState.REVOKED)
-        .values(user_id=None)
-    )
+    db.session.connection().execute(DETACH_REFUNDED, {"owner_id": user_id})
