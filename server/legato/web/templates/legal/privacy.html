@@ -40,7 +40,7 @@
 
 <h2>How long we keep it</h2>
 <p>Until you delete it. Deleting a drive, road or comment erases its content, and leaves only a marker that stops another phone from sending it again. A car that has drives is archived instead. A copy in a report stays until either account is deleted. Sign-in codes expire after 10 minutes, and uploads that nothing uses are removed after 7 days.</p>
-<p>Deleting your account at once removes all of the above from our live systems. Two things stay. One is the store’s record of a refunded purchase, with no link to your account, so that it can’t be used again. The other is a one-way hash of your account’s random identifier, with a date, which tells your other phones to erase their copy. We remove it once their sign-ins have expired. Our backups hold your data until they are replaced.</p>
+<p>Deleting your account at once removes all of the above from our live systems. Two things stay. One is the store’s record of a refunded purchase, with no link to your account, so that it can’t be used again. The other is a one-way hash of your account’s random identifier, with a date, which tells your other signed-in phones to erase their copy when they next connect. We remove it once their sign-ins have expired. A phone that is signed out keeps its copy until you uninstall Legato. Our backups hold your data until they are replaced.</p>
 
 <h2>Your choices</h2>
 <ul>
