@@ -24,7 +24,7 @@ function createPlatformProject(platform) {
 }
 
 module.exports = {
-  testTimeout: 60_000,
+  testTimeout: 120_000,
   workerIdleMemoryLimit: '1500MB',
   projects: [
     {

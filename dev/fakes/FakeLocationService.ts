@@ -88,7 +88,12 @@ export class FakeLocationService implements LocationService {
       if (this.canReceiveFixes()) listener({ ...PARKED_FIX, t: this.clock.getTimeMs() });
     };
     reportPosition();
-    return this.state.subscribe(reportPosition);
+    const timer = setInterval(reportPosition, 1000);
+    const unsubscribe = this.state.subscribe(reportPosition);
+    return () => {
+      clearInterval(timer);
+      unsubscribe();
+    };
   }
 
   private canReceiveFixes(): boolean {

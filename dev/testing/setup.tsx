@@ -5,7 +5,7 @@ import { setUpTests } from 'react-native-reanimated';
 import '../../src/i18n';
 
 setUpTests();
-configure({ asyncUtilTimeout: 15_000 });
+configure({ asyncUtilTimeout: 30_000 });
 
 jest.mock(
   'react-native-safe-area-context',

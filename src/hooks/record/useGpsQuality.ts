@@ -7,6 +7,8 @@ import { useIsForeground } from '../useIsForeground';
 
 export type GpsQuality = 'searching' | 'weak' | 'ready';
 
+const SIGNAL_TIMEOUT_MS = 10_000;
+
 /** Watches the position only while the screen is in view, which also warms the receiver up. */
 export function useGpsQuality(hasAccess: boolean): GpsQuality {
   const { location } = useDevice();
@@ -16,10 +18,14 @@ export function useGpsQuality(hasAccess: boolean): GpsQuality {
 
   useEffect(() => {
     if (!hasAccess || !isFocused || !isForeground) return undefined;
-    const unsubscribe = location.watchPosition((fix) =>
-      setQuality(isAccurateFix(fix) ? 'ready' : 'weak'),
-    );
+    let signalTimer: ReturnType<typeof setTimeout> | undefined;
+    const unsubscribe = location.watchPosition((fix) => {
+      setQuality(isAccurateFix(fix) ? 'ready' : 'weak');
+      clearTimeout(signalTimer);
+      signalTimer = setTimeout(() => setQuality('searching'), SIGNAL_TIMEOUT_MS);
+    });
     return () => {
+      clearTimeout(signalTimer);
       unsubscribe();
       setQuality('searching');
     };

@@ -1,7 +1,7 @@
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { Asset, requestPermissionsAsync } from 'expo-media-library';
 import { PixelRatio, Platform } from 'react-native';
-import { captureRef } from 'react-native-view-shot';
+import { captureRef, releaseCapture } from 'react-native-view-shot';
 
 import { expoFiles, getFile } from './files';
 import { expoPhotos } from './photos';
@@ -10,7 +10,7 @@ const mockSaveAsync = jest.fn();
 const mockResize = jest.fn();
 
 jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
-jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
+jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn(), releaseCapture: jest.fn() }));
 jest.mock('expo-media-library', () => ({
   Asset: { create: jest.fn() },
   requestPermissionsAsync: jest.fn(),
@@ -72,6 +72,15 @@ describe('pickPhoto', () => {
 });
 
 describe('captureView', () => {
+  test('removes a captured card when the image cache is cleared', async () => {
+    jest.mocked(captureRef).mockResolvedValue('/cache/card.png');
+    await expoPhotos.captureView({ current: null }, STORY_SIZE);
+
+    await expoPhotos.clearImageCache();
+
+    expect(releaseCapture).toHaveBeenCalledWith('/cache/card.png');
+  });
+
   test.each([2, 3])('asks for exactly the pixel size at a screen scale of %i', async (scale) => {
     jest.spyOn(PixelRatio, 'get').mockReturnValue(scale);
     jest.mocked(captureRef).mockResolvedValue('file:///card.png');

@@ -4,12 +4,15 @@ import { ImageManipulator, SaveFormat, type ImageResult } from 'expo-image-manip
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { Asset, requestPermissionsAsync } from 'expo-media-library';
 import { PixelRatio, Platform } from 'react-native';
-import { captureRef } from 'react-native-view-shot';
+import { captureRef, releaseCapture } from 'react-native-view-shot';
 
 import { fitWithinEdge, type PhotoService } from '../photos';
 import { moveFile } from './files';
 
 const JPEG_QUALITY = 0.85;
+
+/** react-native-view-shot keeps these temporary files for as long as the app runs. */
+const capturedLocations: string[] = [];
 
 export const expoPhotos: PhotoService = {
   async pickPhoto(outputPath, maxEdgePx) {
@@ -29,6 +32,7 @@ export const expoPhotos: PhotoService = {
     // iOS takes the size in points and multiplies it by the screen scale; Android takes pixels.
     const scale = Platform.OS === 'ios' ? PixelRatio.get() : 1;
     const location = await captureRef(view, { width: width / scale, height: height / scale });
+    capturedLocations.push(location);
     // iOS returns a bare path, and Android a URI.
     return location.startsWith('/') ? `file://${location}` : location;
   },
@@ -42,6 +46,7 @@ export const expoPhotos: PhotoService = {
   },
 
   async clearImageCache() {
+    capturedLocations.splice(0).forEach((location) => releaseCapture(location));
     await Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]);
   },
 };

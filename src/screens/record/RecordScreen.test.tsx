@@ -80,6 +80,15 @@ describe('location access', () => {
     expect(await screen.findByText('GPS ready')).toBeOnTheScreen();
   });
 
+  test('shows that GPS is not ready once fixes stop arriving', async () => {
+    const { device } = await openRecord({ hasSignal: true });
+    await screen.findByText('GPS ready');
+
+    device.location.updateState({ hasSignal: false });
+
+    expect(await screen.findByText('Finding GPS')).toBeOnTheScreen();
+  });
+
   test('shows that GPS is not ready until a fix arrives', async () => {
     const { device } = await openRecord({ hasSignal: false });
     await screen.findByText('Finding GPS');
