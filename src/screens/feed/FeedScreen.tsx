@@ -58,9 +58,10 @@ export function FeedScreen({ navigation }: ScreenProps<'Feed'>): ReactNode {
           />
         }
         endOfList={
-          <AppText variant="caption" align="center" style={styles.end}>
-            {t('feed.end')}
-          </AppText>
+          <View style={styles.end}>
+            <AppText variant="caption">{t('feed.end')}</AppText>
+            <TextLink label={t('feed.findFriends')} onPress={() => navigation.navigate('Search')} />
+          </View>
         }
       />
     </Screen>
