@@ -9,6 +9,7 @@ import { AppText } from '../../components/common/AppText';
 import { EmptyView } from '../../components/common/EmptyView';
 import { OfflineBanner } from '../../components/common/OfflineBanner';
 import { Screen } from '../../components/common/Screen';
+import { TextLink } from '../../components/common/TextLink';
 import { DriveCard } from '../../components/feed/DriveCard';
 import { DriveCardPlaceholders } from '../../components/feed/DriveCardPlaceholders';
 import { FeedHeader } from '../../components/feed/FeedHeader';
@@ -71,5 +72,5 @@ export function FeedScreen({ navigation }: ScreenProps<'Feed'>): ReactNode {
 const styles = StyleSheet.create({
   banner: { marginHorizontal: spacing.gutter, marginBottom: spacing.md },
   separator: { height: spacing.md },
-  end: { marginTop: spacing.xxl, marginBottom: spacing.sm },
+  end: { alignItems: 'center', marginTop: spacing.xxl, marginBottom: spacing.sm },
 });
