@@ -22,6 +22,9 @@ async function prepareContext(context: BrowserContext, errors: string[]): Promis
 }
 
 export async function openApp(page: Page, search = ''): Promise<void> {
+  // Interception starts asynchronously with the first listener, and Chromium cancels a chooser
+  // that opens before then.
+  page.on('filechooser', () => undefined);
   await page.goto(getStack().appUrl + search);
   await page.waitForFunction(() => window.legato);
 }
