@@ -35,6 +35,9 @@ def build_flask_config(settings: Settings) -> dict[str, object]:
         "RATELIMIT_STORAGE_OPTIONS": REDIS_OPTIONS,
         # While Redis is down, each instance counts on its own.
         "RATELIMIT_IN_MEMORY_FALLBACK_ENABLED": True,
+        # Only the first request that finds Redis down falls back. Without this, the others that
+        # are waiting for Redis at that moment fail with 500.
+        "RATELIMIT_SWALLOW_ERRORS": True,
     }
 
 

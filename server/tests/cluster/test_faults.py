@@ -66,6 +66,18 @@ def fault_run(cluster: Cluster) -> FaultRun:
     return run
 
 
+def test_concurrent_writes_succeed_when_redis_stops_answering(cluster: Cluster) -> None:
+    writers = [Writer(cluster.sign_up(), cluster.instances[:1]) for _ in range(WRITER_COUNT)]
+    cluster.redis.send_signal(signal.SIGSTOP)
+    try:
+        with ThreadPoolExecutor(WRITER_COUNT) as executor:
+            list(executor.map(Writer.write_drive_with_comment, writers))
+    finally:
+        cluster.redis.send_signal(signal.SIGCONT)
+
+    assert {attempt.status for writer in writers for attempt in writer.attempts} == {200, 201}
+
+
 def test_other_instance_serves_while_one_is_down(cluster: Cluster, fault_run: FaultRun) -> None:
     attempts = fault_run.attempts_by_outage["instance"]
 
